@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+import { clear as clearBrowserStorage } from 'idb-keyval';
+import { createElement } from 'react';
+
+import { App } from '../App';
+import { insertSampleData } from './sampleData/insertSampleData';
+import { createPreviewServices } from './standIns/previewServices';
+
+/** `?data=empty` and `?data=sample` replace the stored data. Without the parameter, the preview keeps it. */
+async function startPreview(): Promise<void> {
+  const dataSet = new URLSearchParams(location.search).get('data');
+  if (dataSet !== null) await clearBrowserStorage();
+  const services = await createPreviewServices();
+  if (dataSet === 'sample') await insertSampleData(services);
+  history.replaceState(null, '', location.pathname);
+  registerRootComponent(() => createElement(App, { services }));
+}
+
+void startPreview();

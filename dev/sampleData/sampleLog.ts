@@ -1,0 +1,1 @@
+export function insertSampleLog(_database: unknown, _services: unknown): void {}

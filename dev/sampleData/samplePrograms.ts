@@ -1,0 +1,1 @@
+export async function insertSamplePrograms(_database: unknown, _services: unknown): Promise<void> {}

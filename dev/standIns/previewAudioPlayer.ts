@@ -1,0 +1,1 @@
+export { createFakeAudioPlayer as createPreviewAudioPlayer } from '../../test/fakes/fakeAudioPlayer';

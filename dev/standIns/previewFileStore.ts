@@ -1,0 +1,1 @@
+export { createFakeFileStore as createPreviewFileStore } from '../../test/fakes/fakeFiles';

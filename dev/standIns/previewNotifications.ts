@@ -1,0 +1,1 @@
+export { createFakeNotifications as createPreviewNotifications } from '../../test/fakes/fakeNotifications';

@@ -1,0 +1,1 @@
+export { createFakePickers as createPreviewPickers } from '../../test/fakes/fakeFiles';

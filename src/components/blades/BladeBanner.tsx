@@ -1,0 +1,3 @@
+export function BladeBanner(_props: { onPress(): void }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BladeMonitor(): null {
+  return null;
+}

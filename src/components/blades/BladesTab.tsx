@@ -1,0 +1,3 @@
+export function BladesTab(): null {
+  return null;
+}

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastProvider } from 'react-native-toast-notifications';
+
+import { useTheme } from '../../context/ThemeContext';
+import { MOTION_DURATION_MS, radii, spacing } from '../../theme/tokens';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const TOAST_DURATION_MS = 4000;
+
+function ToastMessage({ message, isError }: { message: ReactNode; isError: boolean }): ReactElement {
+  const { colors, accentShadow } = useTheme();
+  return (
+    <View role="alert" style={[styles.toast, accentShadow, { backgroundColor: isError ? colors.error : colors.text }]}>
+      <Icon name={isError ? 'alert-circle' : 'information-circle'} size={20} color="surface" />
+      <Text variant="control" color="surface" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+/** Hosts sheets and dialogs above the screens, and toasts above those. */
+export function OverlayProviders({ children }: { children: ReactNode }): ReactElement {
+  const { paper } = useTheme();
+  const { top } = useSafeAreaInsets();
+  return (
+    <ToastProvider
+      placement="top"
+      offsetTop={top + spacing.sm}
+      duration={TOAST_DURATION_MS}
+      animationDuration={MOTION_DURATION_MS}
+      renderToast={({ message, type }) => <ToastMessage message={message} isError={type === 'danger'} />}
+    >
+      <PaperProvider theme={paper}>{children}</PaperProvider>
+    </ToastProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: 480,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.button,
+  },
+  message: { flexShrink: 1 },
+});

@@ -1,0 +1,16 @@
+import type { ReactElement, Ref } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type View, type ViewStyle } from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
+}
+
+/** A pressable area that dims while pressed. Its role defaults to `button`. */
+export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+  return <Pressable role="button" {...pressableProps} style={({ pressed }) => [style, pressed && styles.pressed]} />;
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+});

@@ -1,0 +1,3 @@
+export function ElementsPane(_props: { highlightedEntryId?: string | null }): null {
+  return null;
+}

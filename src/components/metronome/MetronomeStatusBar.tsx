@@ -1,0 +1,3 @@
+export function MetronomeStatusBar(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PatternPane(_props: object): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShareProgramSheet(_props: { program: object | null; onClose(): void }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StatsTab(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimingPane(_props: { showsRink: boolean }): null {
+  return null;
+}

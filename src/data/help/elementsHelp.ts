@@ -1,0 +1,3 @@
+import type { HelpTopic } from './helpTopic';
+
+export const ELEMENTS_HELP: HelpTopic = { title: 'Elements', items: [] };

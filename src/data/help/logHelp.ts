@@ -1,0 +1,3 @@
+import type { HelpTopic } from './helpTopic';
+
+export const LOG_HELP: HelpTopic = { title: 'Log', items: [] };

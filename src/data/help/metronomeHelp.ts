@@ -1,0 +1,3 @@
+import type { HelpTopic } from './helpTopic';
+
+export const METRONOME_HELP: HelpTopic = { title: 'Metronome', items: [] };

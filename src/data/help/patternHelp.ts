@@ -1,0 +1,3 @@
+import type { HelpTopic } from './helpTopic';
+
+export const PATTERN_HELP: HelpTopic = { title: 'Pattern', items: [] };

@@ -1,0 +1,3 @@
+import type { HelpTopic } from './helpTopic';
+
+export const PROGRAMS_HELP: HelpTopic = { title: 'Programs', items: [] };

@@ -1,0 +1,3 @@
+import type { HelpTopic } from './helpTopic';
+
+export const TIMING_HELP: HelpTopic = { title: 'Timing', items: [] };

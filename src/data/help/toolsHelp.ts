@@ -1,0 +1,3 @@
+import type { HelpTopic } from './helpTopic';
+
+export const TOOLS_HELP: HelpTopic = { title: 'Tools', items: [] };

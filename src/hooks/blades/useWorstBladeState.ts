@@ -1,0 +1,3 @@
+export function useWorstBladeState(): 'none' | 'warned' | 'due' {
+  return 'none';
+}

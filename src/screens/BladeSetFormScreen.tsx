@@ -1,0 +1,3 @@
+export function BladeSetFormScreen(_props: { route: { params: { bladeSetId?: string } } }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NewProgramScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProgramEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProgramListScreen(): null {
+  return null;
+}

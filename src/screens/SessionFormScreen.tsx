@@ -1,0 +1,3 @@
+export function SessionFormScreen(_props: { route: { params: { sessionId?: string } } }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const patternToolsSlice = createSlice({ name: 'patternTools', initialState: {}, reducers: {} });
