@@ -1,3 +1,6 @@
+/** The directory under documents that holds music and pictures. Android's backup rules exclude it by this name. */
+export const MEDIA_DIRECTORY_NAME = 'media';
+
 export interface PickedFile {
   /** A copy in the purgeable cache. */
   uri: string;
