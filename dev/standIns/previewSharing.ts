@@ -1,4 +1,23 @@
-import { createFakeSharing } from '../../test/fakes/fakeSharing';
+import type { Printing, Sharing } from '../../src/services/sharing';
 
-export { createFakePrinting as createPreviewPrinting } from '../../test/fakes/fakeSharing';
-export const createPreviewSharing = (_fileStore: unknown) => createFakeSharing();
+declare global {
+  /** Set it in the browser console or a browser test to simulate a device on which sharing does not work. */
+  var sharingFault: 'unavailable' | 'failing' | undefined;
+}
+
+/** Downloads a JSON file. A summary opens in a new tab, where the browser's Print command saves it as a PDF. */
+export function createPreviewSharing(): Sharing {
+  return {
+    isAvailable: async () => globalThis.sharingFault !== 'unavailable',
+    async shareFile({ uri, format, title }) {
+      if (globalThis.sharingFault === 'failing') throw new Error('sharingFault is "failing"');
+      const attributes = format === 'pdf' ? { target: '_blank' } : { download: title };
+      Object.assign(document.createElement('a'), { href: uri, ...attributes }).click();
+    },
+  };
+}
+
+/** A web page cannot render a PDF, so the file holds the HTML that a phone would print. */
+export function createPreviewPrinting(): Printing {
+  return { printToPdf: async (html) => URL.createObjectURL(new Blob([html], { type: 'text/html' })) };
+}

@@ -1,6 +1,7 @@
 export interface ShareRequest {
   uri: string;
   format: 'pdf' | 'json';
+  /** The file's name, which heads the system sheet. */
   title: string;
   /** The window rectangle that the iPad popover points at. */
   anchor?: { x: number; y: number; width: number; height: number };
