@@ -15,6 +15,8 @@ export interface AudioStatus {
   durationMs: number;
 }
 
+export const EMPTY_AUDIO_STATUS: AudioStatus = { track: null, isPlaying: false, durationMs: 0 };
+
 /** `superseded`: a later `load` replaced this one. `unavailable`: the file is missing or cannot be decoded. */
 export type AudioLoadResult = 'loaded' | 'superseded' | 'unavailable';
 
@@ -22,14 +24,16 @@ export type AudioLoadResult = 'loaded' | 'superseded' | 'unavailable';
 export interface AudioPlayer {
   /** Leaves the track paused at position 0. */
   load(track: AudioTrack): Promise<AudioLoadResult>;
+  /** Does nothing until a track has loaded. Throws if the system refuses audio, as iOS does during a call. */
   play(): void;
   pause(): void;
+  /** A track that has ended stays paused at its end: seek before playing it again. */
   seek(positionMs: number): Promise<void>;
   setLooping(isLooping: boolean): void;
   /** A synchronous native read: call it on touch-down or a few times a second, never per frame. */
   getPositionMs(): number;
   /** Returns the same object until the status changes. */
   getStatus(): AudioStatus;
-  /** Reports every status change, including a pause from the Lock Screen or a call, and the end of a track. */
+  /** Reports every seek and status change, including a pause from the Lock Screen or a call, and a track's end. */
   subscribe(listener: () => void): () => void;
 }

@@ -1,4 +1,5 @@
-import type { AudioPlayer, AudioStatus } from '../../src/services/audioPlayer';
+import { type AudioPlayer, type AudioStatus, EMPTY_AUDIO_STATUS } from '../../src/services/audioPlayer';
+import { createObservableState } from '../../src/services/observableState';
 
 export interface FakeAudioPlayer extends AudioPlayer {
   /** The method names in call order. */
@@ -13,18 +14,14 @@ export interface FakeAudioPlayer extends AudioPlayer {
 }
 
 export function createFakeAudioPlayer(): FakeAudioPlayer {
-  const listeners = new Set<() => void>();
-  let status: AudioStatus = { track: null, isPlaying: false, durationMs: 0 };
+  const status = createObservableState(EMPTY_AUDIO_STATUS);
 
   const player: FakeAudioPlayer = {
     calls: [],
     unavailableUris: new Set(),
     nextDurationMs: 160_000,
     positionMs: 0,
-    emitStatus(changes) {
-      status = { ...status, ...changes };
-      listeners.forEach((listener) => listener());
-    },
+    emitStatus: status.update,
     async load(track) {
       player.calls.push('load');
       player.positionMs = 0;
@@ -47,17 +44,16 @@ export function createFakeAudioPlayer(): FakeAudioPlayer {
     async seek(positionMs) {
       player.calls.push('seek');
       player.positionMs = positionMs;
+      status.notify();
     },
     setLooping(isLooping) {
       player.calls.push('setLooping');
-      player.emitStatus({ track: status.track && { ...status.track, isLooping } });
+      const { track } = status.get();
+      player.emitStatus({ track: track && { ...track, isLooping } });
     },
     getPositionMs: () => player.positionMs,
-    getStatus: () => status,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getStatus: status.get,
+    subscribe: status.subscribe,
   };
   return player;
 }
