@@ -1,0 +1,87 @@
+import { BEATS_PER_BAR } from '../metronome/tempo';
+import type { ProgramEntry } from '../program/entries';
+import type { Partner, ProgramDetails } from '../program/types';
+import { getEndBeat } from './beats';
+import { listSkaters } from './skaters';
+
+export type AudioSource = 'music' | 'metronome';
+
+export const COUNT_IN_BAR_COUNT = 1;
+
+export type TimingDetails = Pick<
+  ProgramDetails,
+  'timingMode' | 'tempoBpm' | 'signature' | 'bars' | 'firstBeatMs' | 'musicDurationMs'
+>;
+
+/** An entry that has a start. Times are positions in the audio track. */
+export interface Cue {
+  entryId: string;
+  partner: Partner;
+  startMs: number;
+  /** Null unless the entry has a length in beats. */
+  endMs: number | null;
+}
+
+/** A program's timing laid over one audio track. Times are positions in that track. */
+export interface Timeline {
+  /** Where skating begins: beat 1, or the start of the track for a time-based program. */
+  startMs: number;
+  /** Where skating ends: after the last bar, or with the music if that is sooner. */
+  endMs: number;
+  /** The duration of the track, or 0 if there is none. */
+  durationMs: number;
+  /** The duration of the clicks that precede the point from which replay starts. */
+  countInMs: number;
+  /** In order of `startMs`. */
+  cues: Cue[];
+}
+
+export function getBeatDurationMs(tempoBpm: number): number {
+  return 60_000 / tempoBpm;
+}
+
+function sortCues(cues: Cue[]): Cue[] {
+  return cues.sort((first, second) => first.startMs - second.startMs);
+}
+
+function createTimeBasedTimeline(details: TimingDetails, entries: ProgramEntry[]): Timeline {
+  const durationMs = details.musicDurationMs ?? 0;
+  const cues = entries.flatMap(({ id, partner, members: [{ startMs }] }) =>
+    startMs === null ? [] : { entryId: id, partner, startMs, endMs: null },
+  );
+  return { startMs: 0, endMs: durationMs, durationMs, countInMs: 0, cues: sortCues(cues) };
+}
+
+function createBeatBasedTimeline(details: TimingDetails, entries: ProgramEntry[], source: AudioSource): Timeline {
+  const beatMs = getBeatDurationMs(details.tempoBpm);
+  const barMs = BEATS_PER_BAR[details.signature] * beatMs;
+  const countInMs = source === 'metronome' ? COUNT_IN_BAR_COUNT * barMs : 0;
+  const startMs = source === 'metronome' ? countInMs : details.firstBeatMs;
+  const lastBarEndMs = startMs + details.bars * barMs;
+  const durationMs = source === 'metronome' ? lastBarEndMs : (details.musicDurationMs ?? 0);
+
+  const cues = entries.flatMap(({ id, partner, members: [step] }) => {
+    if (step.startBeat === null) return [];
+    const endBeat = getEndBeat(step);
+    const endMs = endBeat === null ? null : startMs + endBeat * beatMs;
+    return { entryId: id, partner, startMs: startMs + step.startBeat * beatMs, endMs };
+  });
+  return { startMs, endMs: Math.min(lastBarEndMs, durationMs), durationMs, countInMs, cues: sortCues(cues) };
+}
+
+export function createTimeline(details: TimingDetails, entries: ProgramEntry[], source: AudioSource): Timeline {
+  return details.timingMode === 'time'
+    ? createTimeBasedTimeline(details, entries)
+    : createBeatBasedTimeline(details, entries, source);
+}
+
+/** Returns the ids of the entries under way once `startedCueCount` cues have started: one a skater, the latest first. */
+export function listCurrentEntryIds(cues: Cue[], startedCueCount: number): string[] {
+  const entryIds: string[] = [];
+  const unmatchedSkaters = new Set(listSkaters('both'));
+  for (const cue of cues.slice(0, startedCueCount).reverse()) {
+    const matchedSkaters = listSkaters(cue.partner).filter((skater) => unmatchedSkaters.delete(skater));
+    if (matchedSkaters.length > 0) entryIds.push(cue.entryId);
+  }
+  return entryIds;
+}
