@@ -1,3 +1,46 @@
-export function ProgramEditorScreen(): null {
-  return null;
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HelpSheet } from '../components/common/HelpSheet';
+import { layoutStyles } from '../components/common/layoutStyles';
+import { SubTabs } from '../components/common/SubTabs';
+import { EditorHeader } from '../components/editor/EditorHeader';
+import { EditorPanes, type Pane, PANE_HELP, PANES } from '../components/editor/EditorPanes';
+import { SaveFailureNotice } from '../components/editor/SaveFailureNotice';
+import { MetronomeStatusBar } from '../components/metronome/MetronomeStatusBar';
+import { useTheme } from '../context/ThemeContext';
+import type { HelpTopic } from '../data/help/helpTopic';
+import { useAppDispatch } from '../state/hooks';
+import { invalidatePrograms } from '../state/slices/revisionsSlice';
+
+const PANE_OPTIONS = PANES.map((pane) => ({ value: pane, label: pane }));
+
+export function ProgramEditorScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [activePane, setActivePane] = useState<Pane>('Pattern');
+  const [helpTopic, setHelpTopic] = useState<HelpTopic | null>(null);
+
+  // The list under this screen reads again once, on leaving, and not after every edit.
+  useFocusEffect(useCallback(() => () => void dispatch(invalidatePrograms()), [dispatch]));
+
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={layoutStyles.fill}>
+      <EditorHeader
+        tabs={<SubTabs label="Editor pane" options={PANE_OPTIONS} value={activePane} onChange={setActivePane} />}
+        onShowHelp={() => setHelpTopic(PANE_HELP[activePane])}
+      />
+      <View style={[layoutStyles.fill, { marginLeft: insets.left, marginRight: insets.right }]}>
+        <SaveFailureNotice />
+        <EditorPanes activePane={activePane} onShowHelp={setHelpTopic} />
+      </View>
+      <View style={{ paddingBottom: insets.bottom, backgroundColor: colors.surface }}>
+        <MetronomeStatusBar />
+      </View>
+      <HelpSheet topic={helpTopic} onClose={() => setHelpTopic(null)} />
+    </KeyboardAvoidingView>
+  );
 }

@@ -21,3 +21,8 @@ AppState.emitChange = (state) => [...appStateListeners].forEach((listener) => li
 // Animations and toasts run on timers, which would otherwise fire outside `act` and after the test.
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
 afterEach(() => jest.clearAllTimers());
+
+// @react-navigation/stack and react-native-toast-notifications use these deprecated APIs; every other warning prints.
+const LIBRARY_DEPRECATION = /^(InteractionManager|SafeAreaView) has been deprecated/;
+const printWarning = console.warn;
+console.warn = (...parts) => LIBRARY_DEPRECATION.test(parts[0]) || printWarning(...parts);

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext';
+import { ELEMENTS_HELP } from '../../data/help/elementsHelp';
+import type { HelpTopic } from '../../data/help/helpTopic';
+import { PATTERN_HELP } from '../../data/help/patternHelp';
+import { TIMING_HELP } from '../../data/help/timingHelp';
+import { useWindowLayout } from '../../hooks/common/useWindowLayout';
+import { spacing } from '../../theme/tokens';
+import { IconButton } from '../common/IconButton';
+import { layoutStyles } from '../common/layoutStyles';
+import { Text } from '../common/Text';
+import { ElementsPane } from '../elements/ElementsPane';
+import { PatternPane } from '../pattern/PatternPane';
+import { TimingPane } from '../timing/TimingPane';
+
+export const PANES = ['Pattern', 'Elements', 'Timing'] as const;
+export type Pane = (typeof PANES)[number];
+
+export const PANE_HELP: Record<Pane, HelpTopic> = {
+  Pattern: PATTERN_HELP,
+  Elements: ELEMENTS_HELP,
+  Timing: TIMING_HELP,
+};
+
+const PANE_FLEX: Record<Pane, number> = { Pattern: 1.2, Elements: 1.1, Timing: 1 };
+
+function PaneContent({ pane, hasThreePanes }: { pane: Pane; hasThreePanes: boolean }): ReactElement {
+  switch (pane) {
+    case 'Pattern':
+      return <PatternPane />;
+    case 'Elements':
+      return <ElementsPane />;
+    case 'Timing':
+      return <TimingPane showsRink={!hasThreePanes} />;
+  }
+}
+
+interface EditorPanesProps {
+  activePane: Pane;
+  onShowHelp(topic: HelpTopic): void;
+}
+
+/** The active pane, or all three on a sideways tablet. The active pane stays mounted through a rotation. */
+export function EditorPanes({ activePane, onShowHelp }: EditorPanesProps): ReactElement {
+  const { colors } = useTheme();
+  const { hasThreePanes } = useWindowLayout();
+
+  return (
+    <View style={styles.panes}>
+      {(hasThreePanes ? PANES : [activePane]).map((pane, index) => (
+        <View
+          key={pane}
+          style={[styles.pane, { flex: PANE_FLEX[pane], borderColor: colors.border }, index > 0 && styles.dividedPane]}
+        >
+          {hasThreePanes && (
+            <View style={styles.titleRow}>
+              <Text variant="section" role="heading" style={layoutStyles.fill}>
+                {pane}
+              </Text>
+              <IconButton
+                icon="help-circle-outline"
+                label={`${pane} help`}
+                color="secondaryText"
+                onPress={() => onShowHelp(PANE_HELP[pane])}
+              />
+            </View>
+          )}
+          <PaneContent pane={pane} hasThreePanes={hasThreePanes} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { minWidth: 0 },
+  dividedPane: { borderLeftWidth: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
+});

@@ -1,0 +1,81 @@
+import { parseISO } from 'date-fns';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatEditDate } from '../../domain/program/formatEditDate';
+import { DISCIPLINE_LABELS, TIMING_MODE_LABELS } from '../../domain/program/labels';
+import type { ProgramDetails } from '../../domain/program/types';
+import { useProgramPreview } from '../../hooks/programs/useProgramPreview';
+import { spacing } from '../../theme/tokens';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { layoutStyles } from '../common/layoutStyles';
+import { Tag } from '../common/Tag';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+interface ProgramCardProps {
+  program: ProgramDetails;
+  /** Local calendar date, yyyy-MM-dd. */
+  today: string;
+  thumbnailWidth: number;
+  onOpen(programId: string): void;
+  onShowMenu(program: ProgramDetails): void;
+}
+
+export const ProgramCard = memo(function ProgramCard(props: ProgramCardProps): ReactElement {
+  const { program, today, thumbnailWidth, onOpen, onShowMenu } = props;
+  const { id, name, discipline, timingMode, updatedAt } = program;
+  const { elements } = useProgramPreview(id);
+  const total = '0.00';
+  const summary = `${elements.length} · edited ${formatEditDate(parseISO(updatedAt), parseISO(today))}`;
+
+  return (
+    <Card isFlush>
+      <Touchable
+        aria-label={`Open ${name}`}
+        accessibilityHint={`${DISCIPLINE_LABELS[discipline]}, ${TIMING_MODE_LABELS[timingMode]}, score ${total}, ${summary}`}
+        onPress={() => onOpen(id)}
+        onLongPress={() => onShowMenu(program)}
+        style={styles.content}
+      >
+        <View style={[layoutStyles.row, styles.topAligned]}>
+          <View style={layoutStyles.fill}>
+            <Text variant="cardTitle" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text variant="secondary">{summary}</Text>
+          </View>
+          <Text variant="title" color="primary" isFigure>
+            {total}
+          </Text>
+        </View>
+        <View style={[layoutStyles.row, styles.topAligned]}>
+          <View style={{ width: thumbnailWidth, height: thumbnailWidth / 2 }} />
+          <View style={styles.tags}>
+            <Tag label={DISCIPLINE_LABELS[discipline]} />
+            <Tag
+              label={TIMING_MODE_LABELS[timingMode]}
+              icon={timingMode === 'time' ? 'musical-notes' : 'pulse'}
+              tone="neutral"
+            />
+          </View>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={`More options for ${name}`}
+        color="secondaryText"
+        onPress={() => onShowMenu(program)}
+        style={styles.menuButton}
+      />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.lg },
+  topAligned: { alignItems: 'flex-start' },
+  tags: { flex: 1, alignItems: 'flex-start', gap: 6, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  menuButton: { position: 'absolute', right: spacing.xs, bottom: 0 },
+});
