@@ -1,7 +1,6 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './scripts/findChromium';
 
 const PORT = 8081;
 
@@ -22,14 +21,6 @@ const SCREENSHOT_VARIANTS = [
   ['sideways', 'light'],
   ['upright', 'light'],
 ] as const;
-
-function findChromium(): string | undefined {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = ['chromium', 'chromium-browser'].flatMap((name) =>
-    directories.map((directory) => path.join(directory, name)),
-  );
-  return process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
-}
 
 export default defineConfig({
   timeout: 240_000,

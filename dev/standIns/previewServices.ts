@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../../src/services/services';
+import { systemClock } from '../../src/services/systemClock';
 import { createPreviewAudioPlayer } from './previewAudioPlayer';
 import { createPreviewConnection } from './previewConnection';
 import { createPreviewFileStore } from './previewFileStore';
@@ -25,7 +26,7 @@ export async function createPreviewServices(): Promise<Services> {
     pickers: createPreviewPickers(),
     haptics: { tick: () => undefined },
     systemSettings: { openAppSettings: explainSystemSettings, openNotificationSettings: explainSystemSettings },
-    clock: { getNow: () => new Date(), getMonotonicMs: () => performance.now() },
+    clock: systemClock,
     createId: randomUUID,
   };
 }
