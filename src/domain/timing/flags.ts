@@ -1,7 +1,7 @@
-import { BEATS_PER_BAR } from '../metronome/tempo';
+import { BEATS_PER_BAR, getBeatDurationMs } from '../metronome/tempo';
 import type { ProgramEntry } from '../program/entries';
 import { listSkaters } from './skaters';
-import { getBeatDurationMs, type TimingDetails } from './timeline';
+import type { TimingDetails } from './timeline';
 
 export type TimingFlag = 'outOfOrder' | 'afterLastBar' | 'afterMusic';
 

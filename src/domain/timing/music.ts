@@ -1,10 +1,13 @@
-import type { Program } from '../program/types';
+import type { Program, ProgramDetails } from '../program/types';
+import type { AudioSource } from './timeline';
 
 export interface Music {
   path: string;
   name: string;
   durationMs: number;
 }
+
+export type MusicStatus = 'none' | 'available' | 'unavailable';
 
 /** Keeps every mark and the position of beat 1, since the file may be the same music chosen again. */
 export function setMusic(program: Program, { path, name, durationMs }: Music): Program {
@@ -14,4 +17,20 @@ export function setMusic(program: Program, { path, name, durationMs }: Music): P
 /** Keeps every mark. */
 export function removeMusic(program: Program): Program {
   return { ...program, musicPath: null, musicName: null, musicDurationMs: null, firstBeatMs: 0 };
+}
+
+/** A program that was shared or restored can have the name of its music without the file. */
+export function getMusicStatus({ musicPath, musicName }: ProgramDetails, unavailablePath: string | null): MusicStatus {
+  if (musicPath === null) return musicName === null ? 'none' : 'unavailable';
+  return musicPath === unavailablePath ? 'unavailable' : 'available';
+}
+
+/** A beat-based program falls back to the metronome. A time-based one has only its music, available or not. */
+export function getAudioSource(
+  details: ProgramDetails,
+  status: MusicStatus,
+  preferredSource: AudioSource,
+): AudioSource {
+  if (details.timingMode === 'time') return 'music';
+  return status === 'available' ? preferredSource : 'metronome';
 }

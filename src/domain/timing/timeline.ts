@@ -1,4 +1,5 @@
-import { BEATS_PER_BAR } from '../metronome/tempo';
+import { BEATS_PER_BAR, getBeatDurationMs } from '../metronome/tempo';
+import { findFractionalIndex } from '../pattern/geometry';
 import type { ProgramEntry } from '../program/entries';
 import type { Partner, ProgramDetails } from '../program/types';
 import { getEndBeat } from './beats';
@@ -7,6 +8,8 @@ import { listSkaters } from './skaters';
 export type AudioSource = 'music' | 'metronome';
 
 export const COUNT_IN_BAR_COUNT = 1;
+/** A player reports whole milliseconds, so after a seek to a cue its position can fall just short of it. */
+const POSITION_TOLERANCE_MS = 1;
 
 export type TimingDetails = Pick<
   ProgramDetails,
@@ -34,10 +37,6 @@ export interface Timeline {
   countInMs: number;
   /** In order of `startMs`. */
   cues: Cue[];
-}
-
-export function getBeatDurationMs(tempoBpm: number): number {
-  return 60_000 / tempoBpm;
 }
 
 function sortCues(cues: Cue[]): Cue[] {
@@ -84,4 +83,12 @@ export function listCurrentEntryIds(cues: Cue[], startedCueCount: number): strin
     if (matchedSkaters.length > 0) entryIds.push(cue.entryId);
   }
   return entryIds;
+}
+
+/** Returns how many of the ascending `startTimesMs` are at or before `positionMs`. */
+export function countStartedCues(startTimesMs: number[], positionMs: number): number {
+  'worklet';
+  const targetMs = positionMs + POSITION_TOLERANCE_MS;
+  if (startTimesMs.length === 0 || targetMs < startTimesMs[0]) return 0;
+  return Math.floor(findFractionalIndex(startTimesMs, targetMs)) + 1;
 }
