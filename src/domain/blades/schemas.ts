@@ -1,11 +1,11 @@
 import Decimal from 'decimal.js';
 import { z } from 'zod';
 
+import { MAX_LOG_NOTE_LENGTH } from '../log/limits';
 import { BLADE_STATES, type BladeSet, type Grind, SAME_DAY_ORDERS } from '../log/types';
 
-export const MAX_BLADE_SET_NAME_LENGTH = 60;
-export const MAX_GRIND_NOTE_LENGTH = 2000;
-export const MAX_INTERVAL_HOURS = 999;
+const MAX_BLADE_SET_NAME_LENGTH = 60;
+const MAX_INTERVAL_HOURS = 999;
 
 /** Decimal text with at most two decimal places, above 0 and up to `MAX_INTERVAL_HOURS`. */
 export const intervalHoursSchema = z
@@ -39,5 +39,5 @@ export const grindSchema = z.object({
   date: z.iso.date(),
   sameDayOrder: z.enum(SAME_DAY_ORDERS),
   recordIndex: z.int().nonnegative(),
-  note: z.string().trim().max(MAX_GRIND_NOTE_LENGTH, `Shorten the note to ${MAX_GRIND_NOTE_LENGTH} characters`),
+  note: z.string().trim().max(MAX_LOG_NOTE_LENGTH, `Shorten the note to ${MAX_LOG_NOTE_LENGTH} characters`),
 }) satisfies z.ZodType<Grind>;

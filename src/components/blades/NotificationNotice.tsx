@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { useNotificationPermission } from '../../hooks/blades/useNotificationPermission';
+import { Banner } from '../common/Banner';
+
+/** Explains that blade reminders cannot be delivered, and offers the way to allow them. */
+export function NotificationNotice(): ReactElement | null {
+  const { permission, changePermission } = useNotificationPermission();
+  if (permission === null || permission === 'granted') return null;
+
+  return (
+    <Banner
+      icon="notifications-off-outline"
+      title="Notifications are off"
+      message="Your hours still count, but reminders only show in the Log tab."
+      action={{ label: permission === 'askable' ? 'Turn on' : 'Open settings', onPress: changePermission }}
+    />
+  );
+}
