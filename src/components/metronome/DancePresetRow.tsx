@@ -6,9 +6,9 @@ import type { DancePreset } from '../../domain/metronome/dancePreset';
 import { spacing } from '../../theme/tokens';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
-import { Touchable, type TouchableProps } from '../common/Touchable';
+import { Touchable } from '../common/Touchable';
 
-interface DancePresetRowProps extends Pick<TouchableProps, 'onLayout'> {
+interface DancePresetRowProps {
   preset: DancePreset;
   isSelected: boolean;
   hasDivider: boolean;
@@ -17,7 +17,7 @@ interface DancePresetRowProps extends Pick<TouchableProps, 'onLayout'> {
 }
 
 export const DancePresetRow = memo(function DancePresetRow(props: DancePresetRowProps): ReactElement {
-  const { preset, isSelected, hasDivider, showsAlternativeNames, onSelect, onLayout } = props;
+  const { preset, isSelected, hasDivider, showsAlternativeNames, onSelect } = props;
   const { name, alternativeNames, tempoBpm, signature } = preset;
   const { colors } = useTheme();
   const color = isSelected ? 'primary' : 'text';
@@ -27,7 +27,6 @@ export const DancePresetRow = memo(function DancePresetRow(props: DancePresetRow
       aria-label={`${name}, ${tempoBpm} BPM, ${signature}`}
       aria-selected={isSelected}
       onPress={() => onSelect(preset)}
-      onLayout={onLayout}
       style={[
         layoutStyles.row,
         styles.row,

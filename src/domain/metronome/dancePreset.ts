@@ -7,7 +7,7 @@ export interface DancePreset extends Rhythm {
 }
 
 function splitWords(text: string): string[] {
-  return normalizeText(text).split(/[^\p{L}\d/]+/u);
+  return normalizeText(text).split(/[ ,.\-\u2010-\u2014]+/);
 }
 
 /** Returns the presets that match every word of `query` by name, alternative name, tempo or signature. */

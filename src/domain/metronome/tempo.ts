@@ -10,6 +10,7 @@ export const BEATS_PER_BAR: Record<Signature, number> = { '2/4': 2, '3/4': 3, '4
 
 /** Rounds `tempoBpm` to an integer and clamps it to the metronome's range. */
 export function clampTempo(tempoBpm: number): number {
+  'worklet';
   return Math.min(MAX_TEMPO_BPM, Math.max(MIN_TEMPO_BPM, Math.round(tempoBpm)));
 }
 

@@ -79,15 +79,15 @@ export function createExpoAudioPlayer(): AudioPlayer {
 
   /** Reads the player afresh, because an event may predate the latest command. */
   function refreshStatus(): void {
-    const { playing, timeControlStatus, isBuffering } = player.currentStatus;
-    // iOS reports `playing: false` while it waits to start, as it may between loops.
-    const isPlaying = playing || timeControlStatus === 'waitingToPlayAtSpecifiedRate';
-    if (!isPlaying) {
-      status.update({ isPlaying });
+    // Android is neither playing nor paused while it buffers, and sends another event afterwards.
+    if (player.currentStatus.playbackState === 'buffering') return;
+    // Unlike `playing`, `paused` does not change on iOS while the player waits to start, as it may between loops.
+    if (player.paused) {
+      status.update({ isPlaying: false });
     } else if (!isTrackLoaded) {
       // A Lock Screen command started a source that no longer belongs to any track.
       pause();
-    } else if (!isBuffering && (hasBuffered || !status.get().isPlaying)) {
+    } else if (hasBuffered || !status.get().isPlaying) {
       // Android holds no audio focus after buffering or a Lock Screen play, and only `play` requests it.
       hasBuffered = false;
       play();
@@ -95,7 +95,7 @@ export function createExpoAudioPlayer(): AudioPlayer {
   }
 
   function handleStatusEvent(event: NativeStatus): void {
-    if (isTrackLoaded && event.isBuffering) hasBuffered = true;
+    if (isTrackLoaded && event.playbackState === 'buffering') hasBuffered = true;
     // Android would otherwise resume by itself after the next seek.
     if (event.didJustFinish) pause();
     else refreshStatus();

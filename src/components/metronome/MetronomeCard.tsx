@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type LimitedTempo, type Rhythm, SIGNATURES } from '../../domain/metronome/tempo';
+import { useMessages } from '../../hooks/common/useMessages';
+import { useWindowLayout } from '../../hooks/common/useWindowLayout';
+import type { MetronomeControls } from '../../hooks/metronome/useMetronomePlayback';
+import { useMetronomeActions } from '../../hooks/metronome/useMetronomeSettings';
+import { radii, spacing } from '../../theme/tokens';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { layoutStyles } from '../common/layoutStyles';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { BeatIndicator } from './BeatIndicator';
+import { TempoDial } from './TempoDial';
+import { TempoEntrySheet } from './TempoEntrySheet';
+
+const SIGNATURE_OPTIONS = SIGNATURES.map((signature) => ({ value: signature, label: signature }));
+const INDICATOR_HEIGHT_RATIO = 0.19;
+
+interface MetronomeCardProps {
+  rhythm: Rhythm;
+  presetName: string | undefined;
+  controls: MetronomeControls;
+  dialSize: number;
+}
+
+export function MetronomeCard({ rhythm, presetName, controls, dialSize }: MetronomeCardProps): ReactElement {
+  const { isRunning, audibleRhythm, toggle } = controls;
+  const { previewTempo, setTempo, setSignature } = useMetronomeActions();
+  const { showMessage } = useMessages();
+  const { isShort } = useWindowLayout();
+  const [isTyping, setIsTyping] = useState(false);
+
+  function applyTypedTempo({ tempoBpm, notice }: LimitedTempo): void {
+    setIsTyping(false);
+    if (notice !== null) showMessage(notice);
+    setTempo(tempoBpm);
+  }
+
+  return (
+    <Card style={[styles.card, isShort && styles.sidewaysCard]}>
+      <View style={isShort && styles.sidewaysDial}>
+        <TempoDial
+          size={dialSize}
+          tempoBpm={rhythm.tempoBpm}
+          presetName={presetName}
+          onPreview={previewTempo}
+          onCommit={setTempo}
+          onPressTempo={() => setIsTyping(true)}
+        />
+      </View>
+      <View style={[styles.controls, isShort && layoutStyles.fill]}>
+        <BeatIndicator
+          signature={rhythm.signature}
+          audibleRhythm={audibleRhythm}
+          height={dialSize * INDICATOR_HEIGHT_RATIO}
+        />
+        <SegmentedControl
+          label="Time signature"
+          options={SIGNATURE_OPTIONS}
+          value={rhythm.signature}
+          onChange={setSignature}
+        />
+        <Button
+          label={isRunning ? 'Stop' : 'Start'}
+          icon={isRunning ? 'stop' : 'play'}
+          onPress={toggle}
+          style={styles.toggle}
+        />
+      </View>
+      <TempoEntrySheet
+        isVisible={isTyping}
+        tempoBpm={rhythm.tempoBpm}
+        onSubmit={applyTypedTempo}
+        onClose={() => setIsTyping(false)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.md, borderRadius: radii.hero },
+  sidewaysCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  sidewaysDial: { width: 268 },
+  controls: { gap: spacing.md },
+  toggle: { minHeight: 54 },
+});

@@ -1,0 +1,46 @@
+import { expect, openPreview, tap, test } from '../browser/preview';
+import { createTouchscreen } from '../browser/touch';
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+test.beforeEach(async ({ page }) => {
+  await openPreview(page);
+  await tap(page, 'Metronome', 'tab');
+});
+
+test('dragging round the dial past its end stops at 250 without scrolling the page', async ({ page }) => {
+  const dial = page.getByRole('slider', { name: 'Tempo' });
+  const bounds = await dial.boundingBox();
+  const center = { x: bounds.x + bounds.width / 2, y: bounds.y + bounds.width / 2 };
+  const radius = bounds.width / 2 - 15;
+  const positions = Array.from({ length: 32 }, (_, index) => {
+    const radians = ((index * 10 - 100) * Math.PI) / 180;
+    return { x: center.x + radius * Math.sin(radians), y: center.y - radius * Math.cos(radians) };
+  });
+
+  await (await createTouchscreen(page)).drag(positions);
+
+  await expect(dial).toHaveAttribute('aria-valuenow', '250');
+  expect(await dial.boundingBox()).toEqual(bounds);
+});
+
+test('the browser plays the click track, and follows a change of dance', async ({ page }) => {
+  const readAudio = () =>
+    page.locator('audio').evaluate(({ paused, duration }) => ({ paused, durationMs: Math.round(duration * 1000) }));
+  await tap(page, 'Start');
+  await expect.poll(readAudio).toEqual({ paused: false, durationMs: 60_000 });
+
+  await tap(page, 'British Waltz, 135 BPM, 3/4');
+  await tap(page, 'Faster');
+
+  // 46 bars of 3/4 at 136 BPM.
+  await expect.poll(readAudio).toEqual({ paused: false, durationMs: 60_882 });
+});
+
+test('the beat lights reach the last beat of the bar', async ({ page }) => {
+  await tap(page, 'Start');
+
+  await page.waitForFunction(() => document.querySelector('[data-testid="beat-light-4"]').style.opacity === '1');
+
+  await expect(page.getByRole('button', { name: 'Stop' })).toBeVisible();
+});

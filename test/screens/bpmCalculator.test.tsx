@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+
+import { getDialTempo, openBpmCalculator, tapBeats } from '../harness/metronomeActions';
+import { press, renderApp } from '../harness/renderApp';
+
+async function renderTaps(tapCount, intervalMs) {
+  const { services } = await renderApp();
+  await openBpmCalculator();
+  tapBeats(services, tapCount, intervalMs);
+  return services;
+}
+
+test('counts down to the fourth tap', async () => {
+  await renderTaps(3, 500);
+
+  expect(screen.getByText('1 more tap to go')).toBeOnTheScreen();
+});
+
+test('gives a haptic tick for each tap', async () => {
+  const { haptics } = await renderTaps(3, 500);
+
+  expect(haptics.tickCount).toBe(3);
+});
+
+test('Reset clears the taps', async () => {
+  await renderTaps(4, 500);
+
+  await press('Reset');
+
+  expect(screen.getByText('Tap 4 beats to find the tempo')).toBeOnTheScreen();
+});
+
+test('Send to metronome opens the metronome at the tapped tempo', async () => {
+  await renderTaps(4, 600);
+
+  await press('Send to metronome');
+
+  expect(getDialTempo()).toBe(100);
+});
+
+test('Send to metronome says when it clamps', async () => {
+  await renderTaps(4, 1500);
+
+  await press('Send to metronome');
+
+  expect(await screen.findByText('Tempo set to 60 BPM, the slowest available')).toBeOnTheScreen();
+});
