@@ -10,9 +10,9 @@ const GRADIENT = `linear-gradient(135deg, ${heroGradient.join(', ')})`;
 /** `markScale` is the mark's share of the image. Android crops an adaptive icon to its central two thirds. */
 const ICONS = [
   { fileName: 'icon.png', size: 1024, markScale: 1, background: GRADIENT, radius: '0' },
-  { fileName: 'adaptive-icon-foreground.png', size: 1024, markScale: 0.64, background: 'none', radius: '0' },
+  { fileName: 'adaptive-icon-foreground.png', size: 1024, markScale: 0.62, background: 'none', radius: '0' },
   { fileName: 'adaptive-icon-background.png', size: 512, markScale: 0, background: GRADIENT, radius: '0' },
-  { fileName: 'notification-icon.png', size: 96, markScale: 1.2, background: 'none', radius: '0' },
+  { fileName: 'notification-icon.png', size: 96, markScale: 1.15, background: 'none', radius: '0' },
   { fileName: 'splash-icon.png', size: 512, markScale: 1, background: GRADIENT, radius: '22.5%' },
 ];
 

@@ -43,7 +43,13 @@ export function NewProgramScreen(): ReactElement {
 
   return (
     <StackScreen title="New program" footer={<Button label="Create program" onPress={submitProgram} />}>
-      <FormTextField control={control} name="name" label="Name" placeholder="Short program" returnKeyType="done" />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="For example, Free skate"
+        returnKeyType="done"
+      />
       <Controller
         control={control}
         name="discipline"

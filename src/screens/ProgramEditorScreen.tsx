@@ -10,6 +10,7 @@ import { EditorHeader } from '../components/editor/EditorHeader';
 import { EditorPanes, type Pane, PANE_HELP, PANES } from '../components/editor/EditorPanes';
 import { SaveFailureNotice } from '../components/editor/SaveFailureNotice';
 import { MetronomeStatusBar } from '../components/metronome/MetronomeStatusBar';
+import { ReplayProvider } from '../components/timing/ReplayProvider';
 import { useTheme } from '../context/ThemeContext';
 import type { HelpTopic } from '../data/help/helpTopic';
 import { useAppDispatch } from '../state/hooks';
@@ -35,7 +36,9 @@ export function ProgramEditorScreen(): ReactElement {
       />
       <View style={[layoutStyles.fill, { marginLeft: insets.left, marginRight: insets.right }]}>
         <SaveFailureNotice />
-        <EditorPanes activePane={activePane} onShowHelp={setHelpTopic} />
+        <ReplayProvider>
+          <EditorPanes activePane={activePane} onShowHelp={setHelpTopic} />
+        </ReplayProvider>
       </View>
       <View style={{ paddingBottom: insets.bottom, backgroundColor: colors.surface }}>
         <MetronomeStatusBar />

@@ -5,10 +5,10 @@ import { ScrollView } from 'react-native';
 import { EmptyState } from '../components/common/EmptyState';
 import { FloatingButton } from '../components/common/FloatingButton';
 import { IconButton } from '../components/common/IconButton';
-import { Illustration } from '../components/common/Illustration';
 import { layoutStyles } from '../components/common/layoutStyles';
 import { TabScreen } from '../components/common/TabScreen';
 import { ProgramList } from '../components/programs/ProgramList';
+import { RinkIllustration } from '../components/programs/RinkIllustration';
 import { useProgramList } from '../hooks/programs/useProgramList';
 
 const IMPORT_LABEL = 'Open a shared program';
@@ -47,7 +47,7 @@ export function ProgramListScreen(): ReactElement {
       ) : (
         <ScrollView contentContainerStyle={layoutStyles.content}>
           <EmptyState
-            illustration={<Illustration icon="albums-outline" />}
+            illustration={<RinkIllustration />}
             title="No programs yet"
             message="Trace your pattern on the rink, add your elements and watch the score add up."
             action={{ label: 'Create a program', icon: 'add', onPress: openNewProgramForm }}

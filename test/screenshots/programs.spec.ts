@@ -30,3 +30,16 @@ test('captures the first launch and a new program', async ({ page }) => {
   await tap(page, 'Discard');
   await captureScreen(page, 'programs-long-name');
 });
+
+test('captures the list of programs', async ({ page }) => {
+  await openPreview(page, 'sample');
+  await captureScreen(page, 'programs-list');
+
+  await tap(page, 'More options for Short program');
+  await tap(page, 'Delete');
+  await captureScreen(page, 'programs-delete');
+  await tap(page, 'Cancel');
+
+  await page.getByRole('textbox', { name: 'Search programs' }).fill('tango');
+  await captureScreen(page, 'programs-no-results');
+});

@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { DISCIPLINE_LABELS, TIMING_MODE_LABELS } from '../../domain/program/labels';
 import type { Program } from '../../domain/program/types';
+import { formatScore } from '../../domain/scoring/formatScore';
 import { useWindowLayout } from '../../hooks/common/useWindowLayout';
 import { useEditProgram } from '../../hooks/programs/useEditProgram';
 import { selectProgram } from '../../state/editorSelectors';
 import { redoEdit, undoEdit } from '../../state/editorThunks';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { selectProgramScore } from '../../state/scoreSelectors';
 import { spacing } from '../../theme/tokens';
 import { HeaderBar } from '../common/HeaderBar';
 import { IconButton } from '../common/IconButton';
@@ -29,7 +31,7 @@ export function EditorHeader({ tabs, onShowHelp }: EditorHeaderProps): ReactElem
   const editProgram = useEditProgram();
   const { hasThreePanes, isShort } = useWindowLayout();
   const program = useAppSelector(selectProgram);
-  const total = '0.00';
+  const total = useAppSelector((state) => formatScore(selectProgramScore(state).score));
   const canUndo = useAppSelector((state) => state.editor.undoStack.length > 0);
   const canRedo = useAppSelector((state) => state.editor.redoStack.length > 0);
   const [isMenuVisible, setIsMenuVisible] = useState(false);

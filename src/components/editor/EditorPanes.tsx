@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
@@ -7,12 +7,14 @@ import type { HelpTopic } from '../../data/help/helpTopic';
 import { PATTERN_HELP } from '../../data/help/patternHelp';
 import { TIMING_HELP } from '../../data/help/timingHelp';
 import { useWindowLayout } from '../../hooks/common/useWindowLayout';
+import { useReplayEntryId } from '../../hooks/timing/useReplayEntryId';
 import { spacing } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { ElementsPane } from '../elements/ElementsPane';
 import { PatternPane } from '../pattern/PatternPane';
+import { ReplayHighlights } from '../timing/ReplayHighlights';
 import { TimingPane } from '../timing/TimingPane';
 
 export const PANES = ['Pattern', 'Elements', 'Timing'] as const;
@@ -26,12 +28,20 @@ export const PANE_HELP: Record<Pane, HelpTopic> = {
 
 const PANE_FLEX: Record<Pane, number> = { Pattern: 1.2, Elements: 1.1, Timing: 1 };
 
+const renderReplayHighlights: ComponentProps<typeof PatternPane>['renderOverlay'] = (projection) => (
+  <ReplayHighlights projection={projection} />
+);
+
+function ReplayedElementsPane(): ReactElement {
+  return <ElementsPane highlightedEntryId={useReplayEntryId()} />;
+}
+
 function PaneContent({ pane, hasThreePanes }: { pane: Pane; hasThreePanes: boolean }): ReactElement {
   switch (pane) {
     case 'Pattern':
-      return <PatternPane />;
+      return <PatternPane renderOverlay={hasThreePanes ? renderReplayHighlights : undefined} />;
     case 'Elements':
-      return <ElementsPane />;
+      return <ReplayedElementsPane />;
     case 'Timing':
       return <TimingPane showsRink={!hasThreePanes} />;
   }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatEditDate } from '../../domain/program/formatEditDate';
 import { DISCIPLINE_LABELS, TIMING_MODE_LABELS } from '../../domain/program/labels';
 import type { ProgramDetails } from '../../domain/program/types';
-import { useProgramPreview } from '../../hooks/programs/useProgramPreview';
+import { useProgramSummary } from '../../hooks/programs/useProgramSummary';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
@@ -13,6 +13,7 @@ import { layoutStyles } from '../common/layoutStyles';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { RinkFigure } from '../pattern/RinkFigure';
 
 interface ProgramCardProps {
   program: ProgramDetails;
@@ -25,10 +26,9 @@ interface ProgramCardProps {
 
 export const ProgramCard = memo(function ProgramCard(props: ProgramCardProps): ReactElement {
   const { program, today, thumbnailWidth, onOpen, onShowMenu } = props;
-  const { id, name, discipline, timingMode, updatedAt } = program;
-  const { elements } = useProgramPreview(id);
-  const total = '0.00';
-  const summary = `${elements.length} · edited ${formatEditDate(parseISO(updatedAt), parseISO(today))}`;
+  const { id, name, discipline, timingMode, scoringRules, updatedAt } = program;
+  const { outlines, total, contentLabel } = useProgramSummary(id, scoringRules);
+  const summary = `${contentLabel} · edited ${formatEditDate(parseISO(updatedAt), parseISO(today))}`;
 
   return (
     <Card isFlush>
@@ -46,12 +46,19 @@ export const ProgramCard = memo(function ProgramCard(props: ProgramCardProps): R
             </Text>
             <Text variant="secondary">{summary}</Text>
           </View>
-          <Text variant="title" color="primary" isFigure>
-            {total}
-          </Text>
+          <View style={styles.score}>
+            <Text variant="title" color="primary" isFigure>
+              {total}
+            </Text>
+            {scoringRules === 'isu' && (
+              <Text variant="caption" color="secondaryText">
+                ISU
+              </Text>
+            )}
+          </View>
         </View>
         <View style={[layoutStyles.row, styles.topAligned]}>
-          <View style={{ width: thumbnailWidth, height: thumbnailWidth / 2 }} />
+          <RinkFigure strokes={outlines} width={thumbnailWidth} />
           <View style={styles.tags}>
             <Tag label={DISCIPLINE_LABELS[discipline]} />
             <Tag
@@ -76,6 +83,7 @@ export const ProgramCard = memo(function ProgramCard(props: ProgramCardProps): R
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg },
   topAligned: { alignItems: 'flex-start' },
+  score: { alignItems: 'flex-end' },
   tags: { flex: 1, alignItems: 'flex-start', gap: 6, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   menuButton: { position: 'absolute', right: spacing.xs, bottom: 0 },
 });

@@ -16,7 +16,8 @@ import { ProgramCard } from './ProgramCard';
 import { ProgramMenu } from './ProgramMenu';
 
 const MAX_THUMBNAIL_WIDTH = 240;
-const THUMBNAIL_WIDTH_FRACTION = 0.44;
+/** The gutters, the card's padding and the column of tags. */
+const WIDTH_BESIDE_THUMBNAIL = 204;
 
 interface ProgramListProps {
   programs: ProgramDetails[];
@@ -30,7 +31,7 @@ export function ProgramList({ programs, query, onChangeQuery }: ProgramListProps
   const openEditor = useOpenEditor();
   const today = useToday();
   const { width, height } = useWindowDimensions();
-  const thumbnailWidth = Math.min(MAX_THUMBNAIL_WIDTH, Math.round(Math.min(width, height) * THUMBNAIL_WIDTH_FRACTION));
+  const thumbnailWidth = Math.min(MAX_THUMBNAIL_WIDTH, Math.min(width, height) - WIDTH_BESIDE_THUMBNAIL);
   const [menu, setMenu] = useState<{ program: ProgramDetails; isVisible: boolean } | null>(null);
   const showMenu = useCallback((program: ProgramDetails) => setMenu({ program, isVisible: true }), []);
 
