@@ -8,9 +8,19 @@ const FILE_TYPES = {
 };
 
 export function createExpoSharing(): Sharing {
+  let isSheetOpen = false;
+
   return {
     isAvailable: isAvailableAsync,
-    shareFile: ({ uri, format, title, anchor }) =>
-      shareAsync(uri, { ...FILE_TYPES[format], dialogTitle: title, anchor }),
+    async shareFile({ uri, format, title, anchor }) {
+      // Presenting a second sheet over the first can crash an iPad (expo/expo#54075).
+      if (isSheetOpen) throw new Error(`cannot share uri ${uri} while another share sheet is open`);
+      isSheetOpen = true;
+      try {
+        await shareAsync(uri, { ...FILE_TYPES[format], dialogTitle: title, anchor });
+      } finally {
+        isSheetOpen = false;
+      }
+    },
   };
 }

@@ -35,3 +35,17 @@ test('rejects when the system sheet fails', async () => {
 
   await expect(sharing.shareFile({ uri, format: 'pdf', title: 'Short' })).rejects.toThrow('no activity found');
 });
+
+test('refuses a second share while the system sheet is open', async () => {
+  const firstShare = sharing.shareFile({ uri, format: 'pdf', title: 'Short' });
+
+  await expect(sharing.shareFile({ uri, format: 'json', title: 'Short' })).rejects.toThrow('another share sheet');
+  await firstShare;
+});
+
+test('shares again after a failure', async () => {
+  jest.mocked(shareAsync).mockRejectedValueOnce(new Error('no activity found'));
+  await sharing.shareFile({ uri, format: 'pdf', title: 'Short' }).catch(() => undefined);
+
+  await expect(sharing.shareFile({ uri, format: 'pdf', title: 'Short' })).resolves.toBeUndefined();
+});

@@ -1,0 +1,13 @@
+/** The characters that every file system accepts and that Android's `java.net.URI` parses. */
+const UNSAFE_CHARACTERS = /[^\p{L}\p{M}\p{N}'&+,()_-]+/gu;
+
+/** The suffix also keeps a name such as "CON" from being a reserved one on Windows. */
+export function createProgramFileName(programName: string, extension: 'pdf' | 'json'): string {
+  const stem = programName.replace(/’/g, "'").replace(UNSAFE_CHARACTERS, ' ').trim();
+  return `${stem || 'Program'} (Rinktrace).${extension}`;
+}
+
+/** `date` is a calendar date, yyyy-MM-dd. */
+export function createBackupFileName(date: string): string {
+  return `Rinktrace backup ${date}.json`;
+}
