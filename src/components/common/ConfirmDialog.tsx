@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { useTheme } from '../../context/ThemeContext';
@@ -23,6 +23,7 @@ interface ConfirmDialogProps {
 export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, onConfirm, onCancel, children } = props;
   const { colors } = useTheme();
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>

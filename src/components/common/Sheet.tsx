@@ -4,7 +4,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -130,19 +130,25 @@ function MountedSheet(props: SheetProps & { onExit(): void }): ReactElement {
 export function Sheet(props: SheetProps): ReactElement | null {
   const { isVisible } = props;
   const [opening, setOpening] = useState({ count: 0, wasVisible: false, lastProps: null as SheetProps | null });
-  const [exit] = useState(() => () => setOpening((current) => ({ ...current, lastProps: null })));
+  const finishExit = useCallback(() => setOpening((current) => ({ ...current, lastProps: null })), []);
 
   if (isVisible && opening.lastProps !== props) {
     setOpening({ count: opening.count + (opening.wasVisible ? 0 : 1), wasVisible: true, lastProps: props });
   } else if (!isVisible && opening.wasVisible) {
     setOpening({ ...opening, wasVisible: false });
   }
-  useEffect(() => (isVisible ? Keyboard.dismiss : undefined), [isVisible]);
+
+  // A keyboard that was already open would cover the sheet, and one that the sheet opened would outlast it.
+  useLayoutEffect(() => {
+    if (!isVisible) return;
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [isVisible]);
 
   if (opening.lastProps === null) return null;
   return (
     <Portal>
-      <MountedSheet key={opening.count} {...opening.lastProps} isVisible={isVisible} onExit={exit} />
+      <MountedSheet key={opening.count} {...opening.lastProps} isVisible={isVisible} onExit={finishExit} />
     </Portal>
   );
 }
