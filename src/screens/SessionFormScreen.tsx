@@ -1,3 +1,118 @@
-export function SessionFormScreen(_props: { route: { params: { sessionId?: string } } }): null {
-  return null;
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Controller } from 'react-hook-form';
+
+import { Banner } from '../components/common/Banner';
+import { Button } from '../components/common/Button';
+import { Card } from '../components/common/Card';
+import { ConfirmDialog } from '../components/common/ConfirmDialog';
+import { FormTextField } from '../components/common/FormTextField';
+import { IconButton } from '../components/common/IconButton';
+import { StackScreen } from '../components/common/StackScreen';
+import { Text } from '../components/common/Text';
+import { ActivityFields } from '../components/log/ActivityFields';
+import { BladeSetField } from '../components/log/BladeSetField';
+import { DateField } from '../components/log/DateField';
+import { formStyles } from '../components/log/formStyles';
+import { RinkField } from '../components/log/RinkField';
+import { SessionDiscardGuard } from '../components/log/SessionDiscardGuard';
+import { SessionTimeFields } from '../components/log/SessionTimeFields';
+import { SessionTypeField } from '../components/log/SessionTypeField';
+import { useServices } from '../context/ServicesContext';
+import { useMessages } from '../hooks/common/useMessages';
+import { useSessionForm } from '../hooks/log/useSessionForm';
+import { useAppDispatch, useAppSelector } from '../state/hooks';
+import { removeSession, saveSession } from '../state/logSessionThunks';
+
+export function SessionFormScreen({ route }: StaticScreenProps<{ sessionId?: string }>): ReactElement {
+  const { sessionId } = route.params;
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { createId } = useServices();
+  const { tryAction, showMessage } = useMessages();
+  const currencySymbol = useAppSelector((state) => state.settings.currencySymbol);
+  const { form, baselineValues, isRecovered, selectSessionType, enterText } = useSessionForm(sessionId);
+  // With one id for the life of the form, a double tap on Save stores one session.
+  const [storedId] = useState(() => sessionId ?? createId());
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [isFinished, setIsFinished] = useState(false);
+  const { control } = form;
+
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
+
+  function finishWith(write: () => void, message: string): void {
+    if (isFinished || !tryAction(write)) return;
+    showMessage(message);
+    setIsFinished(true);
+  }
+
+  const submitSession = form.handleSubmit((details) =>
+    finishWith(() => dispatch(saveSession(storedId, details)), 'Session saved'),
+  );
+
+  return (
+    <StackScreen
+      title={sessionId === undefined ? 'New session' : 'Edit session'}
+      actions={
+        sessionId !== undefined && (
+          <IconButton
+            icon="trash-outline"
+            color="error"
+            label="Delete session"
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        )
+      }
+      footer={<Button label="Save session" onPress={submitSession} />}
+    >
+      {isRecovered && (
+        <Banner icon="refresh-outline" title="Your unsaved session is back" message="Check it, then save." />
+      )}
+      <Card style={formStyles.card}>
+        <Controller
+          control={control}
+          name="date"
+          render={({ field: { value, onChange } }) => <DateField label="Date" value={value} onChange={onChange} />}
+        />
+        <SessionTypeField control={control} onSelect={selectSessionType} />
+      </Card>
+      <SessionTimeFields form={form} onSelectEndTime={(endTime) => enterText('endTime', endTime)} />
+      <Card style={formStyles.card}>
+        <RinkField control={control} onSelect={(rink) => enterText('rink', rink)} />
+        <FormTextField
+          control={control}
+          name="cost"
+          label="Cost"
+          placeholder="Optional"
+          keyboardType="decimal-pad"
+          returnKeyType="done"
+          selectTextOnFocus
+          leading={
+            <Text variant="row" color="secondaryText">
+              {currencySymbol}
+            </Text>
+          }
+        />
+        <BladeSetField control={control} />
+        <FormTextField control={control} name="note" label="Note" placeholder="How did it go?" multiline />
+      </Card>
+      <ActivityFields form={form} />
+      {!isFinished && <SessionDiscardGuard control={control} baselineValues={baselineValues} />}
+      {isConfirmingDeletion && (
+        <ConfirmDialog
+          title="Delete this session?"
+          message="Its time, cost and activities will leave your log. This cannot be undone."
+          confirmLabel="Delete"
+          isDestructive
+          onCancel={() => setIsConfirmingDeletion(false)}
+          onConfirm={() => {
+            setIsConfirmingDeletion(false);
+            finishWith(() => dispatch(removeSession(storedId)), 'Session deleted');
+          }}
+        />
+      )}
+    </StackScreen>
+  );
 }

@@ -9,6 +9,7 @@ import { Chip } from '../common/Chip';
 import type { FieldFrameProps } from '../common/FieldFrame';
 import { SelectField } from '../common/SelectField';
 import { Sheet } from '../common/Sheet';
+import { ChipRow } from './ChipRow';
 
 const LOCALE = 'en-GB';
 /** The calendar's header and six weeks. */
@@ -49,11 +50,11 @@ export function DateField(props: DateFieldProps): ReactElement {
     <>
       <SelectField {...frameProps} value={formatDate(value, pattern)} icon="calendar-outline" onPress={openCalendar} />
       <Sheet isVisible={isOpen} onClose={() => setIsOpen(false)} title={frameProps.label}>
-        <View style={styles.shortcuts}>
+        <ChipRow>
           {shortcuts.map(({ label, date }) => (
             <Chip key={label} label={label} isSelected={date === value} onPress={() => selectDate(date)} />
           ))}
-        </View>
+        </ChipRow>
         <View style={styles.calendar}>
           <Calendar
             locale={LOCALE}
@@ -70,6 +71,5 @@ export function DateField(props: DateFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  shortcuts: { flexDirection: 'row', gap: spacing.sm, marginTop: -spacing.sm },
   calendar: { height: CALENDAR_HEIGHT, marginHorizontal: -spacing.lg, marginVertical: -spacing.md },
 });

@@ -60,6 +60,12 @@ export function getPeriodRange(unit: PeriodUnit, date: string, offset = 0): Date
   return { firstDate: toCalendarDate(start), lastDate: toCalendarDate(getEnd(start)) };
 }
 
+/** Returns `periodCount` consecutive periods in ascending order, ending `lastOffset` periods after that of `date`. */
+export function listPeriodRanges(unit: PeriodUnit, date: string, lastOffset: number, periodCount: number): DateRange[] {
+  const firstOffset = lastOffset - periodCount + 1;
+  return Array.from({ length: periodCount }, (_value, index) => getPeriodRange(unit, date, firstOffset + index));
+}
+
 export function isSameRange(first: DateRange, second: DateRange): boolean {
   return first.firstDate === second.firstDate && first.lastDate === second.lastDate;
 }

@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { getPeriodRange } from '../../domain/log/calendar';
+import { parseSearchTerms } from '../../domain/log/search';
+import { useToday } from '../../hooks/common/useToday';
+import { useHistory } from '../../hooks/log/useHistory';
+import { spacing } from '../../theme/tokens';
+import { EmptyState } from '../common/EmptyState';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../common/FloatingButton';
+import { Illustration } from '../common/Illustration';
+import { layoutStyles } from '../common/layoutStyles';
+import { SearchField } from '../common/SearchField';
+import { type Option, SegmentedControl } from '../common/SegmentedControl';
+import { Text } from '../common/Text';
+import { CostRangeControls } from './CostRangeControls';
+import { CostSummary } from './CostSummary';
+import { HistoryRow } from './HistoryRow';
+
+type HistoryMode = 'date' | 'cost';
+
+const MODE_OPTIONS: Option<HistoryMode>[] = [
+  { value: 'date', label: 'By date' },
+  { value: 'cost', label: 'By cost' },
+];
+
+/** The session history. `banner` appears above the search field. */
+export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const [query, setQuery] = useState('');
+  const [mode, setMode] = useState<HistoryMode>('date');
+  const [range, setRange] = useState(() => getPeriodRange('month', today));
+  const deferredQuery = useDeferredValue(query);
+  const filter = useMemo(
+    () => ({ terms: parseSearchTerms(deferredQuery), costRange: mode === 'cost' ? range : null }),
+    [deferredQuery, mode, range],
+  );
+  const { items, loadNextPage } = useHistory(filter);
+  const isSearch = filter.terms.length > 0;
+  const hasEmptyState = items.length === 0 && mode === 'date';
+  const logAction = { label: 'Log session', onPress: () => navigation.navigate('SessionForm', {}) };
+
+  function renderEmptyList(): ReactElement {
+    if (mode === 'cost') {
+      return (
+        <Text color="secondaryText" style={styles.emptyRange}>
+          {isSearch
+            ? 'No sessions in these dates match your search.'
+            : 'No sessions in these dates. Try another month.'}
+        </Text>
+      );
+    }
+    if (isSearch) {
+      return (
+        <EmptyState
+          illustration={<Illustration icon="search-outline" />}
+          title="Nothing found"
+          message={`No note, rink or type matches “${deferredQuery.trim()}”.`}
+          action={{ label: 'Show all sessions', onPress: () => setQuery('') }}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        illustration={<Illustration icon="calendar-outline" />}
+        title="No sessions yet"
+        message="Log your time on the ice to follow your hours, costs and blade wear."
+        action={{ ...logAction, icon: 'add' }}
+      />
+    );
+  }
+
+  return (
+    <View style={layoutStyles.fill}>
+      <FlatList
+        data={items}
+        keyExtractor={(item) => `${item.kind}:${item.id}`}
+        renderItem={({ item }) => <HistoryRow item={item} filter={filter} />}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {banner}
+            <SearchField label="Search notes, rinks and types" value={query} onChangeText={setQuery} />
+            <SegmentedControl<HistoryMode>
+              label="History mode"
+              options={MODE_OPTIONS}
+              value={mode}
+              onChange={setMode}
+            />
+            {mode === 'cost' && <CostRangeControls range={range} onChange={setRange} />}
+            {mode === 'cost' && <CostSummary range={range} terms={filter.terms} />}
+          </View>
+        }
+        ListEmptyComponent={renderEmptyList()}
+        onEndReached={loadNextPage}
+        windowSize={7}
+        // On Android, clipping detaches the header, which takes the focus from the search field.
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={[layoutStyles.content, !hasEmptyState && styles.clearance]}
+      />
+      {!hasEmptyState && <FloatingButton {...logAction} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  clearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  emptyRange: { textAlign: 'center', paddingVertical: spacing.sm },
+});

@@ -1,0 +1,28 @@
+import { useCallback } from 'react';
+
+import { type DateRange, listPeriodRanges, type PeriodUnit } from '../../domain/log/calendar';
+import type { ActivityTotal } from '../../domain/log/summary';
+import type { Database } from '../../services/database/database';
+import {
+  listActivityTotals,
+  type PeriodSeries,
+  readPeriodSeries,
+} from '../../services/database/repositories/statsRepository';
+import { useDatabaseQuery } from '../common/useDatabaseQuery';
+import { useToday } from '../common/useToday';
+
+/** Summarises `periodCount` periods, the last of which lies `lastOffset` periods after the current one. */
+export function usePeriodSeries(unit: PeriodUnit, lastOffset: number, periodCount: number): PeriodSeries {
+  const today = useToday();
+  const query = useCallback(
+    (database: Database) => readPeriodSeries(database, listPeriodRanges(unit, today, lastOffset, periodCount)),
+    [unit, today, lastOffset, periodCount],
+  );
+  return useDatabaseQuery('log', query);
+}
+
+/** `range` must be stable. */
+export function useActivityTotals(range: DateRange): ActivityTotal[] {
+  const query = useCallback((database: Database) => listActivityTotals(database, range), [range]);
+  return useDatabaseQuery('log', query);
+}
