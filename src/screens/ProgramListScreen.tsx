@@ -9,7 +9,10 @@ import { layoutStyles } from '../components/common/layoutStyles';
 import { TabScreen } from '../components/common/TabScreen';
 import { ProgramList } from '../components/programs/ProgramList';
 import { RinkIllustration } from '../components/programs/RinkIllustration';
+import { SharedProgramDialogs } from '../components/sharing/SharedProgramDialogs';
+import { useOpenEditor } from '../hooks/programs/useOpenEditor';
 import { useProgramList } from '../hooks/programs/useProgramList';
+import { useOpenSharedProgram } from '../hooks/sharing/useOpenSharedProgram';
 
 const IMPORT_LABEL = 'Open a shared program';
 
@@ -17,7 +20,7 @@ export function ProgramListScreen(): ReactElement {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const { hasPrograms, matchingPrograms } = useProgramList(query);
-  const openSharedProgram = (): void => undefined;
+  const sharedProgramFlow = useOpenSharedProgram(useOpenEditor());
 
   function openNewProgramForm(): void {
     setQuery('');
@@ -34,7 +37,7 @@ export function ProgramListScreen(): ReactElement {
             iconSize={24}
             label={IMPORT_LABEL}
             color="primary"
-            onPress={openSharedProgram}
+            onPress={sharedProgramFlow.pickFile}
           />
         )
       }
@@ -51,10 +54,11 @@ export function ProgramListScreen(): ReactElement {
             title="No programs yet"
             message="Trace your pattern on the rink, add your elements and watch the score add up."
             action={{ label: 'Create a program', icon: 'add', onPress: openNewProgramForm }}
-            secondaryAction={{ label: IMPORT_LABEL, onPress: openSharedProgram }}
+            secondaryAction={{ label: IMPORT_LABEL, onPress: sharedProgramFlow.pickFile }}
           />
         </ScrollView>
       )}
+      <SharedProgramDialogs flow={sharedProgramFlow} />
     </TabScreen>
   );
 }
