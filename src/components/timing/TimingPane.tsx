@@ -1,3 +1,149 @@
-export function TimingPane(_props: { showsRink: boolean }): null {
-  return null;
+import { type ReactElement, useCallback, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useReplay } from '../../context/ReplayContext';
+import { clampValue } from '../../domain/pattern/geometry';
+import type { ProgramEntry } from '../../domain/program/entries';
+import { useWindowLayout } from '../../hooks/common/useWindowLayout';
+import { useMusicPicker } from '../../hooks/timing/useMusicPicker';
+import { useReplayCommand } from '../../hooks/timing/useReplayCommand';
+import { useTimingTarget } from '../../hooks/timing/useTimingTarget';
+import { useAppDispatch } from '../../state/hooks';
+import { setSelectedElementId } from '../../state/slices/editorSlice';
+import { spacing } from '../../theme/tokens';
+import { layoutStyles } from '../common/layoutStyles';
+import { PermissionDialog } from '../common/PermissionDialog';
+import { EntryTimingSheet } from './EntryTimingSheet';
+import { MusicPromptCard } from './MusicPromptCard';
+import { NoElementsNotice } from './NoElementsNotice';
+import { ReplayRink } from './ReplayRink';
+import { TimingAction } from './TimingAction';
+import { TimingList } from './TimingList';
+import { TimingListHeader } from './TimingListHeader';
+import { TimingSettingsSheet } from './TimingSettingsSheet';
+import { TransportCard } from './TransportCard';
+
+/** How much music plays before the old mark when it is redone. */
+const REDO_LEAD_IN_MS = 3000;
+const MIN_REGULAR_WINDOW_HEIGHT = 740;
+
+/** The rink takes a third of the height that the header and the controls leave. */
+function getRinkHeight(windowHeight: number): number {
+  return clampValue((windowHeight - 300) / 3, 96, 304);
 }
+
+/** `showsRink` is false where the Pattern pane is on screen and shows the replay itself. */
+export function TimingPane({ showsRink }: { showsRink: boolean }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { height: windowHeight } = useWindowDimensions();
+  const { isShort } = useWindowLayout();
+  const { controller, source, musicStatus } = useReplay();
+  const runCommand = useReplayCommand();
+  const musicPicker = useMusicPicker();
+  const { target, requestMark } = useTimingTarget();
+  const [openEntryId, setOpenEntryId] = useState<string | null>(null);
+  const [areSettingsVisible, setAreSettingsVisible] = useState(false);
+  const isCompact = windowHeight < MIN_REGULAR_WINDOW_HEIGHT;
+  const canPlay = target.kind !== 'music';
+  const gapStyle = isCompact ? styles.compactGap : styles.gap;
+
+  const openEntry = useCallback(
+    (entryId: string) => {
+      dispatch(setSelectedElementId(entryId));
+      setOpenEntryId(entryId);
+    },
+    [dispatch],
+  );
+
+  function startEntryMark({ id, members }: ProgramEntry): void {
+    requestMark({ kind: 'entry', entryId: id });
+    if (members[0].startMs !== null) runCommand(({ playFromEntry }) => playFromEntry(id, REDO_LEAD_IN_MS));
+  }
+
+  function startFirstBeatMark(): void {
+    setAreSettingsVisible(false);
+    controller.setPreferredSource('music');
+    requestMark({ kind: 'firstBeat' });
+    runCommand(({ playFromStart }) => playFromStart());
+  }
+
+  function chooseMusic(): void {
+    setAreSettingsVisible(false);
+    musicPicker.chooseMusic();
+  }
+
+  return (
+    <View
+      style={[
+        layoutStyles.fill,
+        isShort ? styles.columns : layoutStyles.column,
+        isCompact ? styles.compactPane : styles.pane,
+        !showsRink && styles.titledPane,
+        gapStyle,
+      ]}
+    >
+      <View style={[isShort && layoutStyles.fill, gapStyle]}>
+        {showsRink && <ReplayRink style={isShort ? layoutStyles.fill : { height: getRinkHeight(windowHeight) }} />}
+        {canPlay ? (
+          <TransportCard
+            isCompact={isCompact}
+            isBusy={musicPicker.status === 'busy'}
+            onOpenSettings={() => setAreSettingsVisible(true)}
+          />
+        ) : (
+          <MusicPromptCard onOpenSettings={() => setAreSettingsVisible(true)} />
+        )}
+      </View>
+      <View style={[layoutStyles.fill, gapStyle]}>
+        <View style={layoutStyles.fill}>
+          <TimingList
+            nextEntryId={target.entry?.id}
+            header={<TimingListHeader showsPatternHint={!showsRink} onChooseMusic={chooseMusic} />}
+            emptyState={<NoElementsNotice isCompact={isCompact} />}
+            onPressEntry={openEntry}
+          />
+        </View>
+        <TimingAction
+          target={target}
+          musicPicker={musicPicker}
+          isCompact={isCompact}
+          onEndRequest={() => requestMark(null)}
+        />
+      </View>
+
+      <EntryTimingSheet
+        entryId={openEntryId}
+        canPlay={canPlay}
+        onPlay={(entryId) => runCommand(({ playFromEntry }) => playFromEntry(entryId))}
+        onMark={startEntryMark}
+        onClose={() => setOpenEntryId(null)}
+      />
+      <TimingSettingsSheet
+        isVisible={areSettingsVisible}
+        onClose={() => setAreSettingsVisible(false)}
+        musicStatus={musicStatus}
+        source={source}
+        onChangeSource={controller.setPreferredSource}
+        onChooseMusic={chooseMusic}
+        onMarkFirstBeat={startFirstBeatMark}
+      />
+      {musicPicker.status === 'denied' && (
+        <PermissionDialog
+          title="Your music could not be opened"
+          message="Rinktrace needs access to your files to add music. Allow it in Settings, then try again. Everything else keeps working."
+          onClose={musicPicker.dismissDenial}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+  pane: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  compactPane: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  // The editor's title row is above the pane.
+  titledPane: { paddingTop: spacing.xs },
+  gap: { gap: spacing.md },
+  compactGap: { gap: spacing.sm },
+});

@@ -19,9 +19,8 @@ export function removeMusic(program: Program): Program {
   return { ...program, musicPath: null, musicName: null, musicDurationMs: null, firstBeatMs: 0 };
 }
 
-/** A program that was shared or restored can have the name of its music without the file. */
-export function getMusicStatus({ musicPath, musicName }: ProgramDetails, unavailablePath: string | null): MusicStatus {
-  if (musicPath === null) return musicName === null ? 'none' : 'unavailable';
+export function getMusicStatus({ musicPath }: ProgramDetails, unavailablePath: string | null): MusicStatus {
+  if (musicPath === null) return 'none';
   return musicPath === unavailablePath ? 'unavailable' : 'available';
 }
 

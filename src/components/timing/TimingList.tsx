@@ -1,0 +1,88 @@
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useReplay } from '../../context/ReplayContext';
+import { catalog } from '../../data/catalog';
+import { formatEntry } from '../../domain/notation/formatElement';
+import { clampValue } from '../../domain/pattern/geometry';
+import type { ProgramEntry } from '../../domain/program/entries';
+import { formatStart } from '../../domain/timing/formatTiming';
+import { selectProgram, selectSelectedEntryId, selectVisibleEntries } from '../../state/editorSelectors';
+import { useAppSelector } from '../../state/hooks';
+import { selectTimingFlags } from '../../state/timingSelectors';
+import { Card } from '../common/Card';
+import { MAX_FONT_SCALE } from '../common/Text';
+import { TimingRow } from './TimingRow';
+
+const ROW_HEIGHT = 48;
+
+interface TimingListProps {
+  /** The entry that the Mark button or the keypad acts on. */
+  nextEntryId: string | undefined;
+  header: ReactElement;
+  emptyState: ReactElement;
+  /** Must be stable, so that a replay step renders only the rows that it changes. */
+  onPressEntry(entryId: string): void;
+}
+
+export function TimingList({ nextEntryId, header, emptyState, onPressEntry }: TimingListProps): ReactElement {
+  const { currentEntryIds } = useReplay();
+  const program = useAppSelector(selectProgram);
+  const entries = useAppSelector(selectVisibleEntries);
+  const flags = useAppSelector(selectTimingFlags);
+  const selectedEntryId = useAppSelector(selectSelectedEntryId);
+  const isMotionReduced = useReducedMotion();
+  const rowHeight = Math.round(ROW_HEIGHT * clampValue(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE));
+  const listRef = useRef<FlatList<ProgramEntry>>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
+
+  const scrollToEntry = useEffectEvent((entryId: string | undefined) => {
+    const index = entries.findIndex(({ id }) => id === entryId);
+    if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: !isMotionReduced });
+  });
+  // With two partners, the list stays with whichever is higher in it. The first entry leaves the header in view.
+  const currentEntryId = entries.find(({ id }) => currentEntryIds.includes(id))?.id;
+  const laterNextEntryId = nextEntryId === entries[0]?.id ? undefined : nextEntryId;
+  useEffect(() => scrollToEntry(laterNextEntryId), [laterNextEntryId]);
+  useEffect(() => scrollToEntry(currentEntryId), [currentEntryId]);
+
+  return (
+    <Card isFlush style={styles.card}>
+      <FlatList
+        ref={listRef}
+        data={entries}
+        initialNumToRender={16}
+        windowSize={7}
+        getItemLayout={(_, index) => ({ index, length: rowHeight, offset: headerHeight + index * rowHeight })}
+        ListHeaderComponent={
+          <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>
+        }
+        ListEmptyComponent={emptyState}
+        style={styles.list}
+        renderItem={({ item: { id, number, partner, members }, index }) => (
+          <TimingRow
+            entryId={id}
+            number={number}
+            code={formatEntry(catalog, members)}
+            partner={partner}
+            startText={formatStart(members[0], program)}
+            lengthBeats={members[0].lengthBeats}
+            flag={flags.get(id)}
+            isCurrent={currentEntryIds.includes(id)}
+            isNext={id === nextEntryId}
+            isSelected={id === selectedEntryId}
+            hasDivider={index > 0 || headerHeight > 0}
+            height={rowHeight}
+            onPress={onPressEntry}
+          />
+        )}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexShrink: 1 },
+  list: { flexGrow: 0 },
+});
