@@ -11,8 +11,11 @@ export function createPreviewSharing(): Sharing {
     isAvailable: async () => globalThis.sharingFault !== 'unavailable',
     async shareFile({ uri, format, title }) {
       if (globalThis.sharingFault === 'failing') throw new Error('sharingFault is "failing"');
-      const attributes = format === 'pdf' ? { target: '_blank' } : { download: title };
-      Object.assign(document.createElement('a'), { href: uri, ...attributes }).click();
+      const link = document.createElement('a');
+      link.href = uri;
+      if (format === 'pdf') link.target = '_blank';
+      else link.download = title;
+      link.click();
     },
   };
 }

@@ -1,4 +1,4 @@
-import { catalog, VALUES_SEASON, VALUES_SEASON_NOTE } from '../data/catalog';
+import { catalog, VALUES_SEASON } from '../data/catalog';
 import { toCalendarDate } from '../domain/log/calendar';
 import { assignNewIds } from '../domain/program/copyProgram';
 import type { Program } from '../domain/program/types';
@@ -52,7 +52,7 @@ export function renderProgramSummary(program: Program, now: Date): string {
     catalog,
     palette: lightColors,
     rulesLabel: program.scoringRules === 'isu' ? `ISU ${VALUES_SEASON}` : 'Simple rules',
-    seasonNote: VALUES_SEASON_NOTE,
+    season: VALUES_SEASON,
     printDate: toCalendarDate(now),
   });
 }

@@ -5,28 +5,22 @@ import type { Program } from '../../program/types';
 import { formatScore } from '../../scoring/formatScore';
 import type { ProgramScore } from '../../scoring/types';
 import { createMarkup, type Markup } from './markup';
-import { type Block, estimateLineCount, LINE_HEIGHT_PX } from './pagination';
+import { CONTENT_WIDTH_PX } from './page';
+import { type Block, estimateLineCount, joinBlocks, LINE_HEIGHT_PX } from './pagination';
 import { type Column, DESCRIPTION_HEADING, NUMBER_WIDTH_PX } from './tableColumns';
 
 export const CELL_PADDING_PX = 4;
 export const TOTAL_HEIGHT_PX = 32;
+export const EMPTY_HEIGHT_PX = 64;
 const ROW_FRAME_PX = 2 * CELL_PADDING_PX + 1;
 
 /** One line of a note, cut at a space where it is too long to fit a page. */
 const NOTE_PARAGRAPH = /\S.{0,1200}(?=\s|$)|\S.{0,1200}/gu;
 
-function joinRows(rows: Block[]): Block {
-  return {
-    markup: createMarkup`${rows.map(({ markup }) => markup)}`,
-    heightPx: rows.reduce((heightPx, row) => heightPx + row.heightPx, 0),
-    isTableRow: true,
-  };
-}
-
 function createEntryRow(columns: Column[], entry: ProgramEntry): Block {
   const cells = columns.map((column) => ({ ...column, text: column.formatCell(entry) }));
   const lineCounts = cells.map(({ text, widthPx, className }) =>
-    className === 'code' || className === 'text' ? estimateLineCount(text, widthPx) : 1,
+    className === 'code' || className === 'text' ? estimateLineCount(text, widthPx - 2 * CELL_PADDING_PX) : 1,
   );
   const markup = createMarkup`<tr class="entry"><td><span class="badge ${entry.partner}">${entry.number}</span></td>
     ${cells.map(({ className, text }) => createMarkup`<td class="${className}">${text}</td>`)}</tr>`;
@@ -57,18 +51,32 @@ function createTotalRow(columns: Column[], { baseValue, score }: ProgramScore): 
   return { markup, heightPx: TOTAL_HEIGHT_PX, isTableRow: true };
 }
 
-/** Returns the table's rows. A note's first paragraph stays with its entry, and the total with the last row. */
-export function createTableRows(catalog: Catalog, program: Program, score: ProgramScore, columns: Column[]): Block[] {
-  if (program.elements.length === 0) {
-    const markup = createMarkup`<tr class="empty"><td colspan="${columns.length + 1}">No elements yet</td></tr>`;
-    return [{ markup, heightPx: 2 * TOTAL_HEIGHT_PX, isTableRow: true }];
-  }
-  const rows = listEntries(program.elements).flatMap((entry) => {
+function createFootnoteRow(columns: Column[], footnote: string): Block {
+  const markup = createMarkup`<tr class="footnote"><td colspan="${columns.length + 1}">${footnote}</td></tr>`;
+  return { markup, heightPx: (estimateLineCount(footnote, CONTENT_WIDTH_PX) + 1) * LINE_HEIGHT_PX, isTableRow: true };
+}
+
+function createEmptyRow(columns: Column[]): Block {
+  const markup = createMarkup`<tr class="empty"><td colspan="${columns.length + 1}">No elements yet</td></tr>`;
+  return { markup, heightPx: EMPTY_HEIGHT_PX, isTableRow: true };
+}
+
+/** A note's first paragraph stays with its entry, and the total and the footnote stay with the last row. */
+export function createTableRows(
+  catalog: Catalog,
+  { elements }: Program,
+  { columns, score, footnote }: { columns: Column[]; score: ProgramScore; footnote: string },
+): Block[] {
+  const rows = listEntries(elements).flatMap((entry) => {
     const noteRows = createNoteRows(catalog, columns, entry);
-    return [joinRows([createEntryRow(columns, entry), ...noteRows.slice(0, 1)]), ...noteRows.slice(1)];
+    return [joinBlocks([createEntryRow(columns, entry), ...noteRows.slice(0, 1)]), ...noteRows.slice(1)];
   });
-  if (score.entryScores.size === 0) return rows;
-  return [...rows.slice(0, -1), joinRows([...rows.slice(-1), createTotalRow(columns, score)])];
+  const lastRows = [
+    rows.at(-1) ?? createEmptyRow(columns),
+    ...(score.entryScores.size > 0 ? [createTotalRow(columns, score)] : []),
+    createFootnoteRow(columns, footnote),
+  ];
+  return [...rows.slice(0, -1), joinBlocks(lastRows)];
 }
 
 export function renderTable(columns: Column[], rows: Block[]): Markup {

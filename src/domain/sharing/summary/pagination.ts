@@ -1,5 +1,5 @@
 import { estimateLabelWidth } from '../../pattern/labelLayout';
-import type { Markup } from './markup';
+import { createMarkup, type Markup } from './markup';
 import { CONTENT_HEIGHT_PX } from './page';
 
 // iOS prints through WebKit, which neither repeats a table's header nor keeps a row whole across a page break. The
@@ -11,6 +11,7 @@ export const TABLE_HEADER_HEIGHT_PX = 28;
 export const PAGE_HEADER_HEIGHT_PX = 26;
 
 const LABEL_FONT_PX = 12;
+const LABEL_FRAME_PX = estimateLabelWidth('');
 /** `estimateLabelWidth` measures semibold text generously. Regular text in the system fonts is narrower. */
 const REGULAR_WIDTH_RATIO = 0.88;
 const PAGE_RESERVE_PX = 24;
@@ -23,8 +24,30 @@ export interface Block {
   isTableRow: boolean;
 }
 
+/** Wraps `text` at spaces, and within a word that is wider than `widthPx`. */
 export function estimateLineCount(text: string, widthPx: number, fontPx = BODY_FONT_PX): number {
-  return Math.ceil((estimateLabelWidth(text) * REGULAR_WIDTH_RATIO * fontPx) / LABEL_FONT_PX / widthPx);
+  const scale = (REGULAR_WIDTH_RATIO * fontPx) / LABEL_FONT_PX;
+  let lineCount = 0;
+  let freeWidthPx = 0;
+  for (const word of text.match(/\S+\s*/g) ?? []) {
+    const wordWidthPx = (estimateLabelWidth(word) - LABEL_FRAME_PX) * scale;
+    if (wordWidthPx > freeWidthPx) {
+      const wordLineCount = Math.ceil(wordWidthPx / widthPx);
+      lineCount += wordLineCount;
+      freeWidthPx = wordLineCount * widthPx;
+    }
+    freeWidthPx -= wordWidthPx;
+  }
+  return lineCount;
+}
+
+/** Keeps `blocks`, which are all table rows or all not, on one page. */
+export function joinBlocks(blocks: Block[]): Block {
+  return {
+    markup: createMarkup`${blocks.map(({ markup }) => markup)}`,
+    heightPx: blocks.reduce((heightPx, block) => heightPx + block.heightPx, 0),
+    isTableRow: blocks[0].isTableRow,
+  };
 }
 
 function getRequiredHeight(previousBlock: Block | undefined, block: Block): number {

@@ -9,8 +9,7 @@ import { scoreProgram } from '../../scoring/scoreProgram';
 import type { ProgramScore } from '../../scoring/types';
 import { createTableRows, renderTable } from './elementTable';
 import { createMarkup, type Markup } from './markup';
-import { CONTENT_WIDTH_PX } from './page';
-import { type Block, estimateLineCount, LINE_HEIGHT_PX, splitIntoPages } from './pagination';
+import { type Block, joinBlocks, splitIntoPages } from './pagination';
 import { createRinkBlock } from './rinkFigure';
 import { type Palette, renderStyleSheet } from './styleSheet';
 import { type Column, listColumns, MISSING_VALUE_SIGN, OVERRIDE_SIGN } from './tableColumns';
@@ -21,8 +20,8 @@ export interface SummaryContext {
   palette: Palette;
   /** The name of the program's rule set. */
   rulesLabel: string;
-  /** A sentence that names the season of the base values. */
-  seasonNote: string;
+  /** The season of the catalogue's base values. */
+  season: string;
   /** A calendar date, yyyy-MM-dd. */
   printDate: string;
 }
@@ -36,23 +35,23 @@ function renderCaption({ discipline, strokes }: Program, partnerView: Partner): 
     <span><i class="key lady"></i>Lady</span>${startKey}`;
 }
 
-function createFootnoteBlock(program: Program, score: ProgramScore, context: SummaryContext): Block {
-  const { catalog, rulesLabel, seasonNote } = context;
-  const isuScore = scoreProgram(catalog, program.elements, 'isu').score;
-  const elementScores = [...score.elementScores.values()];
-  const text = [
+function formatFootnote({ elements, discipline }: Program, score: ProgramScore, context: SummaryContext): string {
+  const { catalog, rulesLabel, season } = context;
+  const codes = elements.map(({ codeId }) => getCode(catalog, codeId));
+  const olderSeason = codes.find((code) => code.season !== null && code.season !== season)?.season;
+  const isuScore = scoreProgram(catalog, elements, 'isu').score;
+  const hasOverride = [...score.elementScores.values()].some(({ isOverridden }) => isOverridden);
+
+  const sentences = [
     `Scoring: ${rulesLabel}.`,
     !isuScore.equals(score.score) && `Under ISU rules the total is ${formatScore(isuScore)}.`,
-    seasonNote,
-    program.elements.some(({ codeId }) => usesCouplesValue(getCode(catalog, codeId), program.discipline)) &&
+    `Base values are the ISU’s for the ${season} season${olderSeason ? `, or ${olderSeason} for some elements` : ''}.`,
+    codes.some((code) => usesCouplesValue(code, discipline)) &&
       'Pattern dances and choreographic elements use the couples value.',
-    elementScores.some(({ isOverridden }) => isOverridden) && `${OVERRIDE_SIGN} Base value entered by hand.`,
-    score.missingValueCount > 0 && `${MISSING_VALUE_SIGN} No published base value, so it counts as 0.`,
-  ]
-    .filter((sentence) => sentence !== false)
-    .join(' ');
-  const heightPx = (estimateLineCount(text, CONTENT_WIDTH_PX) + 1) * LINE_HEIGHT_PX;
-  return { markup: createMarkup`<footer>${text}</footer>`, heightPx, isTableRow: false };
+    hasOverride && `${OVERRIDE_SIGN}\u00a0Base value entered by hand.`,
+    score.missingValueCount > 0 && `${MISSING_VALUE_SIGN}\u00a0No published base value, so it counts as 0.`,
+  ];
+  return sentences.filter((sentence) => sentence !== false).join(' ');
 }
 
 /** The table's rows are consecutive, so a page has at most one table. */
@@ -73,15 +72,12 @@ export function renderSummary(program: Program, context: SummaryContext): string
     createRinkBlock(catalog, program, partnerView, renderCaption(program, partnerView));
   const hasPartnerPatterns = hasPartners(program.discipline) && program.strokes.length > 0;
 
-  const pages = [
-    ...splitIntoPages([
-      createTitleBlock(program, score, rulesLabel),
-      createFigure('both'),
-      ...createTableRows(catalog, program, score, columns),
-      createFootnoteBlock(program, score, context),
-    ]),
-    ...(hasPartnerPatterns ? [[createFigure('man'), createFigure('lady')]] : []),
-  ];
+  const pages = splitIntoPages([
+    createTitleBlock(program, score, rulesLabel),
+    createFigure('both'),
+    ...createTableRows(catalog, program, { columns, score, footnote: formatFootnote(program, score, context) }),
+    ...(hasPartnerPatterns ? [joinBlocks([createFigure('man'), createFigure('lady')])] : []),
+  ]);
   const sections = pages.map(
     (blocks, index) => createMarkup`<section class="page"><div class="page-header"><span class="brand">Rinktrace</span>
       <span class="name">${index === 0 ? 'Program summary' : program.name}</span><span>${formatDate(printDate)}</span>

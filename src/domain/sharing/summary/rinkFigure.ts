@@ -63,13 +63,18 @@ function renderLabel(text: string, { offset, width }: LabelBox): Markup {
     <text y="4.3">${text}</text></g>`;
 }
 
-function renderMarkers(catalog: Catalog, placedEntries: PlacedEntry[], strokes: Stroke[]): Markup[] {
+function renderMarkers(
+  catalog: Catalog,
+  placedEntries: PlacedEntry[],
+  strokes: Stroke[],
+  hasLabels: boolean,
+): Markup[] {
   const requests = placedEntries.map(({ entry, point }) => ({ point, text: formatEntry(catalog, entry.members) }));
-  const labelBoxes = layoutLabels(requests, strokes, PROJECTION);
+  const labelBoxes = hasLabels ? layoutLabels(requests, strokes, PROJECTION) : [];
 
   return placedEntries.map(({ entry, point }, index) => {
     const { x, y } = projectPoint(PROJECTION, point);
-    const labelBox = labelBoxes[index];
+    const labelBox = labelBoxes.at(index) ?? null;
     return createMarkup`<g transform="translate(${x} ${y})">${labelBox && renderLabel(requests[index].text, labelBox)}
       <g class="marker ${entry.partner}"><circle r="${MARKER_RADIUS - 1}"/><text y="4.3">${entry.number}</text></g></g>`;
   });
@@ -80,11 +85,14 @@ export function createRinkBlock(catalog: Catalog, program: Program, partnerView:
   const strokes = listVisibleStrokes(program.strokes, partnerView);
   const placedEntries = listPlacedEntries(program.strokes, listEntries(program.elements, partnerView), partnerView);
   const markerPoints = placedEntries.map(({ point }) => point);
+  const hasMarkersOf = (partner: Partner): boolean => placedEntries.some(({ entry }) => entry.partner === partner);
+  // Where two partners' steps run side by side, a label is ambiguous. Each partner's own figure has them.
+  const hasLabels = partnerView !== 'both' || !(hasMarkersOf('man') && hasMarkersOf('lady'));
 
   const markup = createMarkup`<figure><figcaption>${caption}</figcaption>
     <svg width="${CONTENT_WIDTH_PX}" height="${FIGURE_HEIGHT_PX}" viewBox="0 0 ${VIEW_SIZE.width} ${VIEW_SIZE.height}">
       <g transform="${formatSvgTransform(PROJECTION)}">${renderMarkings()}${renderPattern(strokes, markerPoints)}</g>
-      ${listStartStrokes(strokes).map(renderStartRing)}${renderMarkers(catalog, placedEntries, strokes)}
+      ${listStartStrokes(strokes).map(renderStartRing)}${renderMarkers(catalog, placedEntries, strokes, hasLabels)}
     </svg><div class="judges">Judges</div></figure>`;
   return { markup, heightPx: CAPTION_HEIGHT_PX + FIGURE_HEIGHT_PX + JUDGES_HEIGHT_PX, isTableRow: false };
 }

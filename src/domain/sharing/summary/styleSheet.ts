@@ -1,9 +1,9 @@
-import { CELL_PADDING_PX, TOTAL_HEIGHT_PX } from './elementTable';
+import { CELL_PADDING_PX, EMPTY_HEIGHT_PX, TOTAL_HEIGHT_PX } from './elementTable';
 import { createMarkup, type Markup } from './markup';
 import { CONTENT_WIDTH_PX, PAGE_MARGIN_PT } from './page';
 import { BODY_FONT_PX, LINE_HEIGHT_PX, PAGE_HEADER_HEIGHT_PX, TABLE_HEADER_HEIGHT_PX } from './pagination';
 import { CAPTION_HEIGHT_PX, JUDGES_HEIGHT_PX } from './rinkFigure';
-import { SCORE_CARD_WIDTH_PX, TITLE_FONT_PX, TITLE_LINE_HEIGHT_PX } from './titleBlock';
+import { DETAIL_LINE_HEIGHT_PX, SCORE_CARD_WIDTH_PX, TITLE_FONT_PX, TITLE_LINE_HEIGHT_PX } from './titleBlock';
 
 /** The theme's light colours, which are the ones for paper. */
 export type Palette = Record<
@@ -37,7 +37,7 @@ body { width: ${CONTENT_WIDTH_PX}px; margin: 0 auto; color: ${palette.text}; ove
 
 header { display: flex; align-items: center; justify-content: space-between; gap: 20px; padding-bottom: 14px }
 h1 { font-size: ${TITLE_FONT_PX}px; line-height: ${TITLE_LINE_HEIGHT_PX}px; letter-spacing: -.02em }
-.details { margin-top: 4px; font-size: 12px; line-height: 17px; color: ${palette.secondaryText} }
+.details { margin-top: 4px; font-size: 12px; line-height: ${DETAIL_LINE_HEIGHT_PX}px; color: ${palette.secondaryText} }
 .details b { color: ${palette.primary} }
 .score-card { flex: none; width: ${SCORE_CARD_WIDTH_PX}px; padding: 9px 14px; border-radius: 12px; text-align: right;
   background: ${palette.primaryContainer}; font-size: 10px }
@@ -77,10 +77,10 @@ td.code, td.score { font-weight: 700 }
   background: ${palette.text}; color: ${palette.surface} }
 .badge.lady { background: ${palette.surface}; color: ${palette.text} }
 .note td { padding-top: 0; font-style: italic; color: ${palette.secondaryText} }
-.empty td { height: ${2 * TOTAL_HEIGHT_PX}px; text-align: center; vertical-align: middle; color: ${palette.secondaryText} }
+.empty td { height: ${EMPTY_HEIGHT_PX}px; text-align: center; vertical-align: middle; color: ${palette.secondaryText} }
 .total td { height: ${TOTAL_HEIGHT_PX}px; vertical-align: middle; font-weight: 700;
   border-top: 1.5px solid ${palette.text}; background: ${palette.primaryContainer} }
 .total .score { font-size: 13px; color: ${palette.primary} }
-footer { padding: 10px 0; font-size: 9.5px; color: ${palette.secondaryText} }
+.footnote td { padding: 7px 0; font-size: 9.5px; color: ${palette.secondaryText} }
 </style>`;
 }

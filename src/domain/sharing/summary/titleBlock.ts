@@ -11,10 +11,12 @@ import { type Block, estimateLineCount } from './pagination';
 export const TITLE_FONT_PX = 25;
 export const TITLE_LINE_HEIGHT_PX = 29;
 export const SCORE_CARD_WIDTH_PX = 170;
+export const DETAIL_LINE_HEIGHT_PX = 17;
 
-const TEXT_WIDTH_PX = CONTENT_WIDTH_PX - SCORE_CARD_WIDTH_PX - 80;
-/** The details and padding, beside the title's lines. */
-const FIXED_HEIGHT_PX = 64;
+/** Less than the room beside the score card, because the title is bold. */
+const TEXT_WIDTH_PX = 0.85 * (CONTENT_WIDTH_PX - SCORE_CARD_WIDTH_PX);
+const MIN_TEXT_HEIGHT_PX = 74;
+const SPACING_PX = 18;
 
 function formatTiming({ timingMode, tempoBpm, signature, bars }: Program): string {
   const beatDetails = timingMode === 'beat' ? [`${tempoBpm} BPM`, signature, formatCount(bars, 'bar')] : [];
@@ -32,7 +34,8 @@ export function createTitleBlock(program: Program, { score }: ProgramScore, rule
     <p class="details"><b>${DISCIPLINE_LABELS[program.discipline]}</b> · ${formatTiming(program)}<br>${music}</p></div>
     <div class="score-card"><h2>Total element score</h2><strong>${formatScore(score)}</strong>${rulesLabel}</div>
   </header>`;
-  const lineCount =
-    estimateLineCount(program.name, TEXT_WIDTH_PX, TITLE_FONT_PX) + estimateLineCount(music, TEXT_WIDTH_PX) - 1;
-  return { markup, heightPx: FIXED_HEIGHT_PX + lineCount * TITLE_LINE_HEIGHT_PX, isTableRow: false };
+  const textHeightPx =
+    estimateLineCount(program.name, TEXT_WIDTH_PX, TITLE_FONT_PX) * TITLE_LINE_HEIGHT_PX +
+    (1 + estimateLineCount(music, TEXT_WIDTH_PX)) * DETAIL_LINE_HEIGHT_PX;
+  return { markup, heightPx: Math.max(MIN_TEXT_HEIGHT_PX, textHeightPx) + SPACING_PX, isTableRow: false };
 }
