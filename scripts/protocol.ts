@@ -24,7 +24,7 @@ export interface ProtocolRow {
 const textSchema = z.string('is missing').trim();
 
 const figureSchema = textSchema
-  .regex(/^\d+([.,]\d+)?$/, 'must be a number such as 5.90')
+  .regex(/^\d+([.,]\d+)?(e[-+]?\d{1,2})?$/i, 'must be a number such as 5.90')
   .transform((text) => new Decimal(text.replace(',', '.')));
 
 const gradesSchema = textSchema

@@ -2,49 +2,22 @@ import { assertValidElements } from '../catalog/assertValidElements';
 import { createDefaultElement, getCode, getDefaultLevel } from '../catalog/codes';
 import { listGroupKinds } from '../catalog/groupRules';
 import type { Catalog } from '../catalog/types';
-import { DISCIPLINE_LABELS } from '../program/labels';
 import { assertWithinLimits } from '../program/limits';
 import type { Discipline, ProgramElement } from '../program/types';
 import { RefusalError } from '../RefusalError';
 import { formatCount } from '../text/formatCount';
-import { findNearestSpelling, findSpellings, formatSpelling, type Spelling } from './spellings';
+import { quoteText, resolveWord } from './resolveWord';
+import { findSpellings, formatSpelling, type Spelling } from './spellings';
 import { splitEntries, type EntryText } from './splitEntries';
 
 export const MAX_TYPED_TEXT_LENGTH = 30_000;
-const MAX_QUOTED_LENGTH = 24;
 
 const SUFFIX = /^(SEQ|REP|COMBO|kp[YNT]+)$/i;
-const SECOND_HALF_MARK = /x$/i;
 
 interface ParseContext {
   catalog: Catalog;
   discipline: Discipline;
   createId: () => string;
-}
-
-function quoteText(text: string): string {
-  const characters = [...text];
-  return `“${characters.slice(0, MAX_QUOTED_LENGTH).join('')}${characters.length > MAX_QUOTED_LENGTH ? '…' : ''}”`;
-}
-
-function findDisciplineSpellings({ catalog, discipline }: ParseContext, word: string): Spelling[] {
-  return findSpellings(catalog, word).filter(({ code }) => code.disciplines.includes(discipline));
-}
-
-function resolveWord(context: ParseContext, word: string, previousWord: string): Spelling {
-  const spellings = findDisciplineSpellings(context, word);
-  if (spellings.length === 1) return spellings[0];
-  if (spellings.length > 1) {
-    throw new RefusalError(`${quoteText(word)} could be ${spellings.map(formatSpelling).join(' or ')}`);
-  }
-
-  const { catalog, discipline } = context;
-  const problem =
-    findSpellings(catalog, word).length > 0 ? `is not a code for ${DISCIPLINE_LABELS[discipline]}` : 'is not a code';
-  const nearest =
-    findDisciplineSpellings(context, previousWord + word).at(0) ??
-    findNearestSpelling(catalog, word.slice(0, MAX_QUOTED_LENGTH), discipline);
-  throw new RefusalError(`${quoteText(word)} ${problem}.${nearest ? ` Did you mean ${formatSpelling(nearest)}?` : ''}`);
 }
 
 function createMember({ code, marks }: Spelling, id: string): ProgramElement {
@@ -68,22 +41,33 @@ function groupMembers(context: ParseContext, members: ProgramElement[], isSequen
   return members.map((member) => ({ ...member, groupId, groupKind: isSequence ? 'sequence' : usualKind }));
 }
 
-function parseEntry(context: ParseContext, { text, previousWord }: EntryText): ProgramElement[] {
-  const isSecondHalf = SECOND_HALF_MARK.test(text);
-  const words = text.replace(SECOND_HALF_MARK, '').split('+');
-  if (words.includes('') || SUFFIX.test(words[0])) throw new RefusalError(`${quoteText(text)} is missing a code`);
+/** Returns whether `text` ends with a valid word and an x, as in `2Ax`. In `3Lx` the x is a typing error instead. */
+function hasAttachedSecondHalfMark(catalog: Catalog, text: string): boolean {
+  const lastWord = text.slice(text.lastIndexOf('+') + 1, -1);
+  return /x$/i.test(text) && (SUFFIX.test(lastWord) || findSpellings(catalog, lastWord).length > 0);
+}
+
+function parseEntry(context: ParseContext, entryText: EntryText): ProgramElement[] {
+  const { catalog, discipline, createId } = context;
+  const { text } = entryText;
+  const hasAttachedMark = hasAttachedSecondHalfMark(catalog, text);
+  const isSecondHalf = entryText.isSecondHalf || hasAttachedMark;
+  const words = (hasAttachedMark ? text.slice(0, -1) : text).split('+');
+  if (words.includes('') || SUFFIX.test(words[0]) || text.toLowerCase() === 'x') {
+    throw new RefusalError(`${quoteText(text)} is missing a code`);
+  }
 
   const spellings: Spelling[] = [];
   const repeatIndexes = new Set<number>();
   for (const word of words) {
-    if (!SUFFIX.test(word)) spellings.push(resolveWord(context, word, previousWord));
+    if (!SUFFIX.test(word)) spellings.push(resolveWord(catalog, word, discipline, entryText));
     else if (word.toUpperCase() === 'REP') repeatIndexes.add(spellings.length - 1);
   }
 
   const partnerHalf = spellings.find(({ partner }) => partner !== 'both');
   const members = partnerHalf
-    ? [createPartnerElement(spellings, partnerHalf, context.createId())]
-    : spellings.map((spelling) => createMember(spelling, context.createId()));
+    ? [createPartnerElement(spellings, partnerHalf, createId())]
+    : spellings.map((spelling) => createMember(spelling, createId()));
   return groupMembers(
     context,
     members.map((member, index) => ({ ...member, isSecondHalf, isRepeat: repeatIndexes.has(index) })),
@@ -105,10 +89,8 @@ export function parseElements(
     throw new RefusalError(`Enter up to ${formatCount(MAX_TYPED_TEXT_LENGTH, 'character')} at a time`);
   }
   const hasStepNumbers = discipline === 'couples_dance' || discipline === 'solo_dance_uk';
-  const elements: ProgramElement[] = [];
-  for (const entryText of splitEntries(text, hasStepNumbers)) {
-    elements.push(...parseEntry({ catalog, discipline, createId }, entryText));
-  }
+  const context = { catalog, discipline, createId };
+  const elements = splitEntries(text, hasStepNumbers).flatMap((entryText) => parseEntry(context, entryText));
   if (elements.length === 0) throw new RefusalError('There is no code to add');
 
   assertWithinLimits({ strokes: [], elements });

@@ -1,8 +1,6 @@
-import { distance } from 'fastest-levenshtein';
-
 import { memoizeByCatalog } from '../catalog/memoizeByCatalog';
 import type { Catalog, ElementCode } from '../catalog/types';
-import { EDGE_CALLS, ROTATION_CALLS, type Discipline, type Partner } from '../program/types';
+import { EDGE_CALLS, ROTATION_CALLS, type Partner } from '../program/types';
 import { normalizeText } from '../text/normalizeText';
 import { formatCode, listSigns, type CodeMarks } from './formatElement';
 
@@ -42,7 +40,7 @@ function listNames(code: ElementCode): { name: string; partner: Partner }[] {
  * Every valid word is listed in advance, about 2,000 in all. A look-up therefore never has to guess where a code ends
  * and its signs begin, as in `1Sq` (1S with q), `StSq` and `FO1Sq1`.
  */
-const getSpellingsByKey = memoizeByCatalog((catalog) => {
+export const getSpellingsByKey = memoizeByCatalog((catalog) => {
   const spellingsByKey = new Map<string, Spelling[]>();
   for (const code of catalog.codes) {
     const marksList = listMarks(code);
@@ -63,26 +61,6 @@ const getSpellingsByKey = memoizeByCatalog((catalog) => {
 /** Returns what `word` can stand for, in any discipline. */
 export function findSpellings(catalog: Catalog, word: string): Spelling[] {
   return getSpellingsByKey(catalog).get(createCodeKey(word)) ?? [];
-}
-
-/** Returns the spelling in `discipline` that the fewest edits turn `word` into. A longer common prefix breaks a tie. */
-export function findNearestSpelling(catalog: Catalog, word: string, discipline: Discipline): Spelling | undefined {
-  const wordKey = createCodeKey(word);
-  let nearest: Spelling | undefined;
-  let lowestCost = Infinity;
-  for (const [key, spellings] of getSpellingsByKey(catalog)) {
-    const spelling = spellings.find(({ code }) => code.disciplines.includes(discipline));
-    if (!spelling) continue;
-    const cost = distance(wordKey, key) + 1 / (2 + countCommonPrefix(wordKey, key));
-    if (cost < lowestCost) [nearest, lowestCost] = [spelling, cost];
-  }
-  return nearest;
-}
-
-function countCommonPrefix(first: string, second: string): number {
-  let length = 0;
-  while (length < first.length && first[length] === second[length]) length += 1;
-  return length;
 }
 
 /** Formats `spelling` as a whole element. One partner's half gives its level to both. */

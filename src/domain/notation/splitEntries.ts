@@ -1,34 +1,50 @@
 /** The text of one element or group, such as `3F+2A+SEQ`. */
 export interface EntryText {
   text: string;
-  /** The word before it on its line, which lets an error offer `FCSp4` for `FCSp 4`. */
+  /** A lone `x` follows it. */
+  isSecondHalf: boolean;
+  /** The words on either side, which let a refusal offer `FCSp4` for `FCSp 4`. */
   previousWord: string;
+  nextWord: string;
 }
 
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
 const LINE_BREAK = /[\r\n\u2028\u2029]/;
 const ITEM_SEPARATOR = /[,;]/;
+/** The hyphen of `3Lz-3T` or `3Lz-Eu-3S`. No step code has one before a jump's name. */
+const JUMP_HYPHEN = /(\S)[-–](?=\d[a-z]|eu)/gi;
 
 const PROTOCOL_FIGURE = /^\d+[.,]\d\d$/;
 const PROTOCOL_COLUMN = /^([-+−]?\d+([.,]\d+)?|[-–—x])$/i;
-const FALL_MARK = /^Fx?$/;
+const FALL_MARK = 'F';
 
 const BULLET = /^[-–—•·*]$/;
-const LIST_NUMBER_PREFIX = /^(#\d+[.):]?|\(?\d+[ab]?\)|\d+[.:](?!\d+$))/;
 const STEP_NUMBER = /^\d+[ab][.:]?$/;
-const SIGN = /^(<|<<|q|e|!|v|x)$/i;
+const LIST_NUMBER_PREFIX = /^(#\d+[.):]?|\(?\d+[ab]?\)|\d+[.:](?!\d+$))/;
+const ENCLOSING_PUNCTUATION = /^["“'‘([]{1,3}|["”'’)\].]{1,3}$/g;
+const CALL = /^(<|<<|q|e|!|v)$/i;
+const SECOND_HALF_MARK = /^x$/i;
+
+function normalizeCharacters(text: string): string {
+  return text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '').replace(/×/g, 'x').replace(/[≪«]/g, '<<');
+}
+
+/** A protocol's Info column marks a fall, or repeats calls that the element's code already carries. */
+function isInfoColumn(word: string, previousWord: string): boolean {
+  return word.split(',').every((mark) => mark === FALL_MARK || (CALL.test(mark) && previousWord.includes(mark)));
+}
 
 /**
- * Cuts a protocol row, such as `7 3F! ! 5.83 x -0.53 -1 -1 -1 5.30`, at its base value. Only the second-half mark is
- * kept from the columns of figures. Any other line is returned whole.
+ * Reduces a protocol row, such as `7 3F! ! 5.83 x -0.53 -1 -1 -1 5.30`, to its number, code and second-half mark.
+ * Any other line is returned whole.
  */
 function dropProtocolColumns(words: string[]): string[] {
   const figureIndex = words.findIndex((word) => PROTOCOL_FIGURE.test(word));
   const columns = words.slice(figureIndex);
   if (figureIndex < 1 || !columns.every((word) => PROTOCOL_COLUMN.test(word))) return words;
   return [
-    ...words.slice(0, figureIndex).filter((word) => !FALL_MARK.test(word)),
-    ...columns.filter((word) => SIGN.test(word)),
+    ...words.slice(0, figureIndex).filter((word, index) => index === 0 || !isInfoColumn(word, words[index - 1])),
+    ...columns.filter((word) => SECOND_HALF_MARK.test(word)),
   ];
 }
 
@@ -37,14 +53,9 @@ function splitItems(line: string): string[][] {
   return dropProtocolColumns(line.trim().split(/\s+/))
     .join(' ')
     .replace(/ ?\+ ?/g, '+')
+    .replace(JUMP_HYPHEN, '$1+')
     .split(ITEM_SEPARATOR)
     .map((item) => item.split(' ').filter((word) => word !== ''));
-}
-
-/** Attaches a sign that stands alone to its element, unless it only repeats one, as a protocol's Info column does. */
-function appendSign(entry: EntryText, sign: string): void {
-  const isRepeated = sign.toLowerCase() !== 'x' && entry.text.replace(/\+(SEQ|REP)|Eu/gi, '').includes(sign);
-  if (!isRepeated) entry.text += sign;
 }
 
 /**
@@ -53,23 +64,27 @@ function appendSign(entry: EntryText, sign: string): void {
  * `hasStepNumbers` also drops a dance chart's `4a`, which in other disciplines is an Axel.
  */
 export function splitEntries(text: string, hasStepNumbers: boolean): EntryText[] {
-  const lines = text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '').replace(/×/g, 'x').split(LINE_BREAK);
   const entries: EntryText[] = [];
   let listNumber = NaN;
 
-  for (const words of lines.flatMap(splitItems)) {
-    words.forEach((word, index) => {
+  for (const words of normalizeCharacters(text).split(LINE_BREAK).flatMap(splitItems)) {
+    for (const [index, word] of words.entries()) {
+      const previousWord = words[index - 1] ?? '';
+      const nextWord = words[index + 1] ?? '';
       const isNumber = /^\d+$/.test(word) || (hasStepNumbers && STEP_NUMBER.test(word));
-      if (isNumber && index < words.length - 1 && (index === 0 || parseInt(word, 10) === listNumber + 1)) {
+      if (isNumber && nextWord !== '' && (index === 0 || parseInt(word, 10) === listNumber + 1)) {
         listNumber = parseInt(word, 10);
-        return;
+        continue;
       }
-      const entryText = word.replace(LIST_NUMBER_PREFIX, '').replace(/\.$/, '');
+
+      const bareWord = word.replace(LIST_NUMBER_PREFIX, '').replace(ENCLOSING_PUNCTUATION, '');
+      if (bareWord === '' || BULLET.test(bareWord)) continue;
+
       const previousEntry = entries.at(-1);
-      if (entryText === '' || BULLET.test(entryText)) return;
-      if (previousEntry && SIGN.test(entryText)) appendSign(previousEntry, entryText);
-      else entries.push({ text: entryText, previousWord: words[index - 1] ?? '' });
-    });
+      if (previousEntry && SECOND_HALF_MARK.test(bareWord)) previousEntry.isSecondHalf = true;
+      else if (previousEntry && CALL.test(bareWord)) previousEntry.text += bareWord;
+      else entries.push({ text: bareWord, isSecondHalf: false, previousWord, nextWord });
+    }
   }
   return entries;
 }

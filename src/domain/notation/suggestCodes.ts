@@ -1,7 +1,8 @@
+import { listGroupKinds } from '../catalog/groupRules';
 import { searchCodes } from '../catalog/searchCodes';
 import type { Catalog, ElementCode } from '../catalog/types';
 import type { Discipline } from '../program/types';
-import { findSpellings, formatSpelling } from './spellings';
+import { createCodeKey, findSpellings, formatSpelling } from './spellings';
 
 const MAX_SUGGESTION_COUNT = 8;
 
@@ -21,8 +22,13 @@ export function suggestCodes(catalog: Catalog, text: string, discipline: Discipl
   const continuesEntry = precedingText.trimEnd().endsWith('+');
   const spellings = findSpellings(catalog, word);
 
+  // After a "+" the word may be the start of SEQ or REP, so a match in the description alone is not offered.
+  const canContinueEntry = (code: ElementCode): boolean =>
+    listGroupKinds(code).length > 0 &&
+    (createCodeKey(code.code).startsWith(createCodeKey(word)) || spellings.some((spelling) => spelling.code === code));
+
   return searchCodes(catalog, { query: word, discipline, type: null })
-    .filter((code) => !continuesEntry || code.type === 'jump' || code.type === 'lift')
+    .filter((code) => !continuesEntry || canContinueEntry(code))
     .slice(0, MAX_SUGGESTION_COUNT)
     .map((code) => {
       const spelling = spellings.find((candidate) => candidate.code === code);

@@ -1,0 +1,18 @@
+import { catalog } from '../../src/data/catalog';
+import { formatEntry } from '../../src/domain/notation/formatElement';
+import { parseElements } from '../../src/domain/notation/parseElements';
+import { listEntries } from '../../src/domain/program/entries';
+import type { Discipline, ProgramElement } from '../../src/domain/program/types';
+
+let parsedCount = 0;
+
+/** Builds elements from protocol notation, such as `3Lz+3T, FCSp4`. */
+export function parseNotation(text: string, discipline: Discipline = 'single'): ProgramElement[] {
+  return parseElements(catalog, text, discipline, () => `parsed-${(parsedCount += 1)}`);
+}
+
+export function formatNotation(elements: ProgramElement[]): string {
+  return listEntries(elements)
+    .map((entry) => formatEntry(catalog, entry.members))
+    .join(', ');
+}
