@@ -16,7 +16,7 @@ export interface SkatingPath {
 }
 
 export function listVisibleStrokes(strokes: Stroke[], partnerView: Partner): Stroke[] {
-  return partnerView === 'both' ? strokes : strokes.filter((stroke) => isVisibleInView(stroke.partner, partnerView));
+  return strokes.filter((stroke) => isVisibleInView(stroke.partner, partnerView));
 }
 
 export function createSkatingPath(strokes: Stroke[]): SkatingPath {

@@ -1,0 +1,99 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { type DerivedValue, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+
+import type { Size } from '../../domain/pattern/geometry';
+import { getRinkSize, type RinkProjection } from '../../domain/pattern/projection';
+import { getViewTransform } from '../../domain/pattern/viewport';
+import { useCanvasGesture } from '../../hooks/pattern/useCanvasGesture';
+import { useLiveInk } from '../../hooks/pattern/useLiveInk';
+import { useRinkViewport } from '../../hooks/pattern/useRinkViewport';
+import { useToolGesture } from '../../hooks/pattern/useToolGesture';
+import { selectProgram } from '../../state/editorSelectors';
+import { useAppSelector } from '../../state/hooks';
+import { selectPlacedEntries, selectVisibleStrokes } from '../../state/patternSelectors';
+import type { RootState } from '../../state/store';
+import { spacing } from '../../theme/tokens';
+import { IconButton } from '../common/IconButton';
+import { layoutStyles } from '../common/layoutStyles';
+import { EmptyRinkHint } from './EmptyRinkHint';
+import { InkLayer } from './InkLayer';
+import { JudgesLabel } from './JudgesLabel';
+import { MarkerLayer } from './MarkerLayer';
+import { PatternLayer } from './PatternLayer';
+import { RinkSurface } from './RinkSurface';
+import { ToolLayer } from './ToolLayer';
+
+export interface RinkOverlayProps {
+  /** Draws non-interactive content over the rink, positioned from the canvas's top left. */
+  renderOverlay?(projection: DerivedValue<RinkProjection>): ReactNode;
+}
+
+interface RinkCanvasProps extends RinkOverlayProps {
+  size: Size;
+  backgroundOpacity: SharedValue<number>;
+}
+
+function selectIsRinkEmpty(state: RootState): boolean {
+  const itemCount = selectVisibleStrokes(state).length + selectPlacedEntries(state).length;
+  return itemCount === 0 && selectProgram(state).backgroundPath === null;
+}
+
+export function RinkCanvas({ size, backgroundOpacity, renderOverlay }: RinkCanvasProps): ReactElement {
+  const viewport = useRinkViewport(size);
+  const { fit, projection, liveProjection, isZoomed, refit } = viewport;
+  const { inkPaths, ...inkControls } = useLiveInk(liveProjection);
+  const { display, ...toolControls } = useToolGesture();
+  const gesture = useCanvasGesture(viewport, inkControls, toolControls);
+  const isEmpty = useAppSelector(selectIsRinkEmpty);
+
+  // The outer view follows the fingers on the UI thread. The inner view cancels the zoom that React has already drawn,
+  // in the same commit as the drawing, so the two threads never disagree on screen.
+  const liveZoomStyle = useAnimatedStyle(() => ({
+    transform: getViewTransform(fit, liveProjection.get(), fit.center),
+  }));
+  const drawnZoomStyle = { transform: getViewTransform(projection, fit, fit.center) };
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={layoutStyles.fill}>
+          <View style={styles.layers}>
+            <Animated.View style={[StyleSheet.absoluteFill, liveZoomStyle]}>
+              <RinkSurface fit={fit} backgroundOpacity={backgroundOpacity} />
+              <View style={[StyleSheet.absoluteFill, drawnZoomStyle]}>
+                <PatternLayer
+                  projection={projection}
+                  strokes={display?.preview.strokes}
+                  fadedStrokeIds={display?.preview.fadedStrokeIds}
+                />
+                <JudgesLabel projection={projection} />
+                {display && <ToolLayer {...display} projection={projection} />}
+                <MarkerLayer projection={projection} display={display} />
+              </View>
+            </Animated.View>
+            {isEmpty && !isZoomed && display === null && (
+              <EmptyRinkHint inkPaths={inkPaths} rinkWidth={getRinkSize(fit).width} />
+            )}
+            <InkLayer {...inkPaths} />
+            {renderOverlay?.(liveProjection)}
+          </View>
+        </View>
+      </GestureDetector>
+      <IconButton
+        icon="scan-outline"
+        label="Fit the whole rink"
+        variant="raised"
+        disabled={!isZoomed}
+        onPress={refit}
+        style={styles.refitButton}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  layers: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  refitButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+});

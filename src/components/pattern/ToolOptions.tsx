@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PARTNER_LABELS } from '../../domain/program/labels';
+import { PARTNERS } from '../../domain/program/types';
+import { selectPartnerView, selectProgram } from '../../state/editorSelectors';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { selectPlacingEntry, selectSelectedPlacedEntry, selectUnplacedEntries } from '../../state/patternSelectors';
+import { setPartnerView } from '../../state/slices/editorSlice';
+import { setEraseMode } from '../../state/slices/patternToolsSlice';
+import { spacing } from '../../theme/tokens';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { Text } from '../common/Text';
+import { BackgroundBar, type BackgroundControls } from './BackgroundBar';
+import { MarkerBar } from './MarkerBar';
+import { MarkerTray } from './MarkerTray';
+import { SwatchPicker } from './SwatchPicker';
+
+const PARTNER_OPTIONS = PARTNERS.map((value) => ({ value, label: PARTNER_LABELS[value] }));
+
+const ERASE_OPTIONS = [
+  { value: 'whole', label: 'Whole line' },
+  { value: 'part', label: 'Part' },
+] as const;
+
+/** The one set of options that fits the open panel, the active tool or the markers. */
+export function ToolOptions(backgroundControls: BackgroundControls): ReactElement {
+  const dispatch = useAppDispatch();
+  const { tool, panel, eraseMode } = useAppSelector((state) => state.patternTools);
+  const partnerView = useAppSelector(selectPartnerView);
+  const hasBackground = useAppSelector((state) => selectProgram(state).backgroundPath !== null);
+  const unplacedEntries = useAppSelector(selectUnplacedEntries);
+  const activeEntry = useAppSelector((state) => selectPlacingEntry(state) ?? selectSelectedPlacedEntry(state));
+
+  if (panel === 'background' && hasBackground) return <BackgroundBar {...backgroundControls} />;
+  if (panel === 'partner') {
+    return (
+      <View style={styles.inset}>
+        <SegmentedControl
+          label="Partner"
+          options={PARTNER_OPTIONS}
+          value={partnerView}
+          onChange={(partner) => dispatch(setPartnerView(partner))}
+        />
+      </View>
+    );
+  }
+  if (tool === 'erase') {
+    return (
+      <View style={styles.inset}>
+        <SegmentedControl
+          label="What to erase"
+          options={ERASE_OPTIONS}
+          value={eraseMode}
+          onChange={(mode) => dispatch(setEraseMode(mode))}
+        />
+      </View>
+    );
+  }
+  if (tool === 'colour') return <SwatchPicker />;
+  if (activeEntry) return <MarkerBar entry={activeEntry} />;
+  if (unplacedEntries.length > 0) return <MarkerTray entries={unplacedEntries} />;
+  if (tool === 'draw') return <SwatchPicker />;
+  return (
+    <Text variant="secondary" maxFontSizeMultiplier={1.3} style={[styles.inset, styles.hint]}>
+      Drag any part of a line to reshape it
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: spacing.md },
+  hint: { textAlign: 'center' },
+});

@@ -1,0 +1,72 @@
+import type { Point, Stroke } from '../../program/types';
+import { type Interval, invertIntervals, slicePolyline } from '../geometry';
+import { createPiece, replaceStrokes, type StrokePiece } from '../replaceStrokes';
+import { createSkatingPath } from '../skatingPath';
+import { findErasedIntervals } from './eraserGeometry';
+import { addToSelection, getSelectionPathData, type StrokeParts, type StrokeSelection } from './strokeSelection';
+import type { ToolGesture, ToolPreview, ToolScene } from './toolGesture';
+
+// Sizes in screen points.
+export const ERASER_RADIUS = 14;
+/** A shorter remnant would look like a speck, so it is erased too. */
+const MIN_PIECE_LENGTH = 4;
+
+export type EraseMode = 'whole' | 'part';
+
+/** Returns a function that gives what the eraser sweeps between its previous sample and `point`. */
+function createEraserSweep({ strokes, scale }: ToolScene): (point: Point) => Map<Stroke, Interval[]> {
+  let previousPoint: Point | null = null;
+  return (point) => {
+    const eraserSegment = { start: previousPoint ?? point, end: point };
+    previousPoint = point;
+    return findErasedIntervals(strokes, eraserSegment, ERASER_RADIUS / scale);
+  };
+}
+
+function startWholeErase(scene: ToolScene): ToolGesture {
+  const sweepTo = createEraserSweep(scene);
+  let preview = { fadedStrokeIds: new Set<string>(), cursorRadius: ERASER_RADIUS };
+
+  return {
+    addSample(point) {
+      const addedIds = [...sweepTo(point).keys()].map(({ id }) => id).filter((id) => !preview.fadedStrokeIds.has(id));
+      if (addedIds.length > 0) {
+        preview = { ...preview, fadedStrokeIds: new Set([...preview.fadedStrokeIds, ...addedIds]) };
+      }
+      return { cursorPoint: point };
+    },
+    getPreview: () => preview,
+    apply: (program) => replaceStrokes(program, new Map([...preview.fadedStrokeIds].map((id) => [id, []]))),
+  };
+}
+
+function listRemainingPieces({ stroke, intervals }: StrokeParts, scale: number, createId: () => string): StrokePiece[] {
+  const getLength = (interval: Interval): number =>
+    createSkatingPath([{ ...stroke, points: slicePolyline(stroke.points, interval) }]).lengthMeters * scale;
+  return invertIntervals(intervals, stroke.points.length - 1)
+    .filter((interval) => getLength(interval) >= MIN_PIECE_LENGTH)
+    .map((interval, index) => createPiece(stroke, interval, { id: index === 0 ? stroke.id : createId() }));
+}
+
+function startPartErase(scene: ToolScene): ToolGesture {
+  const sweepTo = createEraserSweep(scene);
+  const selection: StrokeSelection = new Map();
+  const preview: ToolPreview = { lines: [{ colour: null, isDashed: false }], cursorRadius: ERASER_RADIUS };
+
+  return {
+    addSample(point) {
+      sweepTo(point).forEach((intervals, stroke) => addToSelection(selection, stroke, intervals));
+      return { linePaths: [getSelectionPathData(selection)], cursorPoint: point };
+    },
+    getPreview: () => preview,
+    apply: (program, createId) =>
+      replaceStrokes(
+        program,
+        new Map([...selection].map(([id, parts]) => [id, listRemainingPieces(parts, scene.scale, createId)])),
+      ),
+  };
+}
+
+export function startErase(scene: ToolScene, mode: EraseMode): ToolGesture {
+  return mode === 'whole' ? startWholeErase(scene) : startPartErase(scene);
+}
