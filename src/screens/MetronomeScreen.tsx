@@ -12,13 +12,12 @@ import type { DancePreset } from '../domain/metronome/dancePreset';
 import { useMetronomeLayout } from '../hooks/metronome/useMetronomeLayout';
 import { useMetronomePlayback } from '../hooks/metronome/useMetronomePlayback';
 import { useMetronomeActions, useMetronomeSettings } from '../hooks/metronome/useMetronomeSettings';
-import { spacing } from '../theme/tokens';
 
 export function MetronomeScreen(): ReactElement {
   const { rhythm, presetName } = useMetronomeSettings();
   const { selectPreset } = useMetronomeActions();
   const controls = useMetronomePlayback(rhythm);
-  const { arrangement, dialSize } = useMetronomeLayout();
+  const layout = useMetronomeLayout();
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   const pageRef = useRef<ScrollView>(null);
 
@@ -30,13 +29,15 @@ export function MetronomeScreen(): ReactElement {
     [selectPreset],
   );
 
-  const card = <MetronomeCard rhythm={rhythm} presetName={presetName} controls={controls} dialSize={dialSize} />;
-  const dances = (
-    <DancePresetCard
-      selectedName={presetName}
-      isScrollable={arrangement !== 'page'}
-      onSelect={selectPresetAndShowDial}
-    />
+  const content = (
+    <>
+      <MetronomeCard rhythm={rhythm} presetName={presetName} controls={controls} layout={layout} />
+      <DancePresetCard
+        selectedName={presetName}
+        isScrollable={layout.isCardPinned}
+        onSelect={selectPresetAndShowDial}
+      />
+    </>
   );
 
   return (
@@ -44,25 +45,12 @@ export function MetronomeScreen(): ReactElement {
       title="Metronome"
       actions={<IconButton icon="help-circle-outline" label="Metronome help" onPress={() => setIsHelpVisible(true)} />}
     >
-      {arrangement === 'page' && (
+      {layout.isCardPinned ? (
+        <View style={[layoutStyles.content, layoutStyles.fill, styles.stack]}>{content}</View>
+      ) : (
         <ScrollView ref={pageRef} contentContainerStyle={[layoutStyles.content, styles.stack]}>
-          <View>{card}</View>
-          {dances}
+          {content}
         </ScrollView>
-      )}
-      {arrangement === 'pinned' && (
-        <View style={[layoutStyles.content, layoutStyles.fill, styles.stack]}>
-          <View>{card}</View>
-          {dances}
-        </View>
-      )}
-      {arrangement === 'columns' && (
-        <View style={styles.columns}>
-          <View style={styles.cardColumn}>
-            <ScrollView contentContainerStyle={layoutStyles.content}>{card}</ScrollView>
-          </View>
-          <View style={styles.danceColumn}>{dances}</View>
-        </View>
       )}
       <HelpSheet topic={isHelpVisible ? METRONOME_HELP : null} onClose={() => setIsHelpVisible(false)} />
     </TabScreen>
@@ -71,7 +59,4 @@ export function MetronomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   stack: { gap: 0 },
-  columns: { flex: 1, flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: 1000 },
-  cardColumn: { flex: 1.9 },
-  danceColumn: { flex: 1, paddingRight: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CodeFinder } from '../components/catalog/CodeFinder';
 import { HelpSheet } from '../components/common/HelpSheet';
 import { IconButton } from '../components/common/IconButton';
 import { layoutStyles } from '../components/common/layoutStyles';
@@ -39,9 +40,11 @@ export function ToolsScreen(): ReactElement {
     <TabScreen
       title="Tools"
       actions={<IconButton icon="help-circle-outline" label="Tools help" onPress={() => setIsHelpVisible(true)} />}
-      tabs={<SubTabs label="Tools" options={TOOL_OPTIONS} value={tool} onChange={setTool} />}
+      tabs={<SubTabs<Tool> label="Tools" options={TOOL_OPTIONS} value={tool} onChange={setTool} />}
     >
-      <View style={tool === 'codeFinder' ? layoutStyles.fill : styles.hidden}>{null}</View>
+      <View style={tool === 'codeFinder' ? layoutStyles.fill : styles.hidden}>
+        <CodeFinder />
+      </View>
       <View style={tool === 'bpmCalculator' ? layoutStyles.fill : styles.hidden}>
         <BpmCalculator onSend={sendToMetronome} />
       </View>

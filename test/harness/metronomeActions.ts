@@ -23,6 +23,7 @@ export function tapBeats(services, tapCount, intervalMs) {
   for (let tapIndex = 0; tapIndex < tapCount; tapIndex += 1) {
     services.clock.monotonicMs += intervalMs;
     fireEvent(pad, 'pressIn');
+    fireEvent.press(pad);
   }
 }
 

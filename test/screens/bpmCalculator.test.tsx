@@ -22,12 +22,20 @@ test('gives a haptic tick for each tap', async () => {
   expect(haptics.tickCount).toBe(3);
 });
 
+test('counts a screen reader press, which has no touch-down', async () => {
+  await renderTaps(0, 500);
+
+  await press('Tap the beat');
+
+  expect(screen.getByLabelText('1 of 4 taps')).toBeOnTheScreen();
+});
+
 test('Reset clears the taps', async () => {
   await renderTaps(4, 500);
 
   await press('Reset');
 
-  expect(screen.getByText('Tap 4 beats to find the tempo')).toBeOnTheScreen();
+  expect(screen.getByLabelText('0 of 4 taps')).toBeOnTheScreen();
 });
 
 test('Send to metronome opens the metronome at the tapped tempo', async () => {

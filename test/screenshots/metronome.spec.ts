@@ -6,6 +6,7 @@ test('metronome', async ({ page }) => {
   await captureScreen(page, 'metronome-stopped');
 
   await tap(page, 'Find a dance');
+  await expect(page.getByRole('textbox', { name: 'Search dances' })).toBeFocused();
   await page.getByRole('textbox', { name: 'Search dances' }).fill('tango');
   await captureScreen(page, 'metronome-dance-search');
   await page.getByRole('textbox', { name: 'Search dances' }).fill('salsa');
@@ -15,6 +16,7 @@ test('metronome', async ({ page }) => {
     .getByRole('dialog')
     .getByRole('button', { name: /^Golden Skaters Waltz/ })
     .tap();
+  await expect(page.getByText('Dances', { exact: true })).toHaveCount(1);
   await tap(page, 'Start');
   await captureScreen(page, 'metronome-playing');
 

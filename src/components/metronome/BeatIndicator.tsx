@@ -17,13 +17,12 @@ interface BeatLightProps {
 function BeatLight({ beatIndex, currentBeatIndex }: BeatLightProps): ReactElement {
   const { colors } = useTheme();
   const litStyle = useAnimatedStyle(() => ({ opacity: currentBeatIndex.get() === beatIndex ? 1 : 0 }));
-  const litColor = beatIndex === 0 ? colors.text : colors.primary;
+  const isAccented = beatIndex === 0;
+  const litColor = isAccented ? colors.text : colors.primary;
 
   return (
-    <View style={[styles.light, { backgroundColor: colors.background }]}>
-      <Text variant="cardTitle" color="secondaryText" isFigure>
-        {beatIndex + 1}
-      </Text>
+    <View style={styles.light}>
+      <View style={[styles.dot, isAccented && styles.accentedDot, { backgroundColor: colors.disabled }]} />
       <Animated.View
         testID={`beat-light-${beatIndex + 1}`}
         style={[StyleSheet.absoluteFill, styles.light, { backgroundColor: litColor }, litStyle]}
@@ -62,4 +61,6 @@ export function BeatIndicator({ signature, audibleRhythm, height }: BeatIndicato
 const styles = StyleSheet.create({
   lights: { flexDirection: 'row', gap: spacing.sm },
   light: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  dot: { width: 16, height: 16, borderRadius: radii.pill, opacity: 0.6 },
+  accentedDot: { width: 26, height: 26 },
 });

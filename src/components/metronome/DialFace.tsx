@@ -10,7 +10,7 @@ import { radii } from '../../theme/tokens';
 
 export const THUMB_SIZE = 30;
 const ARC_WIDTH = 13;
-const TICK_INSET = 17;
+const TICK_INSET = 14;
 const TICK_INTERVAL_BPM = 5;
 const TICK_TEMPOS_BPM = Array.from(
   { length: (MAX_TEMPO_BPM - MIN_TEMPO_BPM) / TICK_INTERVAL_BPM + 1 },
@@ -38,7 +38,7 @@ export const DialFace = memo(function DialFace({ size, radius, fraction }: DialF
   const arcLength = (radius * DIAL_SWEEP_DEGREES * Math.PI) / 180;
   const tickPath = TICK_TEMPOS_BPM.map((tempoBpm, index) => {
     const tickFraction = getTempoFraction(tempoBpm);
-    const innerRadius = radius - TICK_INSET - (index % 2 === 0 ? 6 : 3);
+    const innerRadius = radius - TICK_INSET - (index % 2 === 0 ? 5 : 2);
     return `M${formatPoint(tickFraction, radius - TICK_INSET)}L${formatPoint(tickFraction, innerRadius)}`;
   }).join('');
 

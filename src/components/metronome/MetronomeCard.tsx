@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type LimitedTempo, type Rhythm, SIGNATURES } from '../../domain/metronome/tempo';
 import { useMessages } from '../../hooks/common/useMessages';
-import { useWindowLayout } from '../../hooks/common/useWindowLayout';
+import type { MetronomeLayout } from '../../hooks/metronome/useMetronomeLayout';
 import type { MetronomeControls } from '../../hooks/metronome/useMetronomePlayback';
 import { useMetronomeActions } from '../../hooks/metronome/useMetronomeSettings';
 import { radii, spacing } from '../../theme/tokens';
@@ -17,19 +17,21 @@ import { TempoEntrySheet } from './TempoEntrySheet';
 
 const SIGNATURE_OPTIONS = SIGNATURES.map((signature) => ({ value: signature, label: signature }));
 const INDICATOR_HEIGHT_RATIO = 0.19;
+/** The width that the steppers need beside the dial. */
+const STEPPER_ALLOWANCE = 68;
 
 interface MetronomeCardProps {
   rhythm: Rhythm;
   presetName: string | undefined;
   controls: MetronomeControls;
-  dialSize: number;
+  layout: MetronomeLayout;
 }
 
-export function MetronomeCard({ rhythm, presetName, controls, dialSize }: MetronomeCardProps): ReactElement {
+export function MetronomeCard({ rhythm, presetName, controls, layout }: MetronomeCardProps): ReactElement {
   const { isRunning, audibleRhythm, toggle } = controls;
+  const { isSideways, dialSize } = layout;
   const { previewTempo, setTempo, setSignature } = useMetronomeActions();
   const { showMessage } = useMessages();
-  const { isShort } = useWindowLayout();
   const [isTyping, setIsTyping] = useState(false);
 
   function applyTypedTempo({ tempoBpm, notice }: LimitedTempo): void {
@@ -39,8 +41,8 @@ export function MetronomeCard({ rhythm, presetName, controls, dialSize }: Metron
   }
 
   return (
-    <Card style={[styles.card, isShort && styles.sidewaysCard]}>
-      <View style={isShort && styles.sidewaysDial}>
+    <Card style={[styles.card, isSideways && styles.sidewaysCard]}>
+      <View style={isSideways && { width: dialSize + STEPPER_ALLOWANCE }}>
         <TempoDial
           size={dialSize}
           tempoBpm={rhythm.tempoBpm}
@@ -50,7 +52,7 @@ export function MetronomeCard({ rhythm, presetName, controls, dialSize }: Metron
           onPressTempo={() => setIsTyping(true)}
         />
       </View>
-      <View style={[styles.controls, isShort && layoutStyles.fill]}>
+      <View style={[styles.controls, isSideways && layoutStyles.fill]}>
         <BeatIndicator
           signature={rhythm.signature}
           audibleRhythm={audibleRhythm}
@@ -80,9 +82,8 @@ export function MetronomeCard({ rhythm, presetName, controls, dialSize }: Metron
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.md, borderRadius: radii.hero },
-  sidewaysCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  sidewaysDial: { width: 268 },
+  card: { gap: spacing.md, borderRadius: radii.hero },
+  sidewaysCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
   controls: { gap: spacing.md },
   toggle: { minHeight: 54 },
 });

@@ -26,14 +26,7 @@ export function MetronomeStatusBar(): ReactElement | null {
         <Text variant="control" numberOfLines={1} style={layoutStyles.fill}>
           {track?.title}
         </Text>
-        <Button
-          label="Stop"
-          aria-label="Stop metronome"
-          icon="stop"
-          variant="text"
-          isCompact
-          onPress={() => audioPlayer.pause()}
-        />
+        <Button label="Stop" aria-label="Stop metronome" variant="text" isCompact onPress={() => audioPlayer.pause()} />
       </View>
     </View>
   );

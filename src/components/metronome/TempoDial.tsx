@@ -14,6 +14,7 @@ import { DialFace, THUMB_SIZE } from './DialFace';
 /** The arc is open at the bottom, so the dial needs only this part of its square. */
 const HEIGHT_RATIO = 0.89;
 const FIGURE_RATIO = 0.25;
+const MIN_REGULAR_SIZE = 240;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface TempoDialProps {
@@ -69,7 +70,13 @@ export function TempoDial(props: TempoDialProps): ReactElement {
           <Icon name="pencil" size={12} color="secondaryText" />
         </View>
         {presetName !== undefined && (
-          <Text variant="control" color="primary" numberOfLines={2} maxFontSizeMultiplier={1.1} style={styles.name}>
+          <Text
+            variant={size < MIN_REGULAR_SIZE ? 'caption' : 'control'}
+            color="primary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.1}
+            style={styles.name}
+          >
             {presetName}
           </Text>
         )}
@@ -99,7 +106,7 @@ const styles = StyleSheet.create({
   dial: { overflow: 'hidden' },
   readout: { position: 'absolute', alignItems: 'center' },
   unit: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  name: { marginTop: 6, textAlign: 'center' },
+  name: { maxWidth: '88%', marginTop: 4, textAlign: 'center' },
   stepper: { position: 'absolute', bottom: 0 },
   slower: { left: 0 },
   faster: { right: 0 },

@@ -39,7 +39,7 @@ export function BpmCalculator({ onSend }: { onSend(tempoBpm: number): void }): R
         </>
       ) : (
         <>
-          {result}
+          <View>{result}</View>
           {pad}
           {actions}
         </>
@@ -50,6 +50,6 @@ export function BpmCalculator({ onSend }: { onSend(tempoBpm: number): void }): R
 
 const styles = StyleSheet.create({
   sideways: { flexDirection: 'row' },
-  summary: { width: 320, justifyContent: 'space-between', gap: spacing.md },
+  summary: { width: 320, gap: spacing.md },
   actions: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useTouchDownHandlers } from '../../hooks/tools/useTouchDownHandlers';
 import { MOTION_DURATION_MS, radii, spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -10,8 +11,8 @@ import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 
 const MAX_RING_SIZE = 380;
+const RING_SIZE_RATIO = 0.86;
 const MIN_DISC_SIZE = 92;
-const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
 function getCircleStyle(size: number): { width: number; height: number; borderRadius: number } {
   return { width: size, height: size, borderRadius: size / 2 };
@@ -24,22 +25,19 @@ export function TapPad({ onTap }: { onTap(): void }): ReactElement {
   const pulse = useSharedValue(0);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: 1 + 0.08 * pulse.get() }] }));
 
-  function handleTap(): void {
+  const touchDownHandlers = useTouchDownHandlers(() => {
     onTap();
     pulse.set(withSequence(withTiming(1, { duration: 0 }), withTiming(0, { duration: MOTION_DURATION_MS })));
-  }
+  });
 
   return (
     <Card isFlush style={styles.card}>
       <Pressable
         role="button"
         aria-label="Tap the beat"
-        onPressIn={handleTap}
-        // TalkBack's double tap sends this action and no touch.
-        accessibilityActions={ACTIVATE_ACTIONS}
-        onAccessibilityAction={handleTap}
+        {...touchDownHandlers}
         onLayout={({ nativeEvent: { layout } }) =>
-          setRingSize(Math.min(MAX_RING_SIZE, layout.width - 2 * spacing.xl, layout.height - spacing.xl))
+          setRingSize(Math.min(MAX_RING_SIZE, RING_SIZE_RATIO * Math.min(layout.width, layout.height)))
         }
         style={layoutStyles.fill}
       >
@@ -62,7 +60,7 @@ export function TapPad({ onTap }: { onTap(): void }): ReactElement {
                 accentShadow,
               ]}
             >
-              <Icon name="finger-print" size={Math.max(28, ringSize * 0.17)} color="onPrimary" />
+              <Icon name="musical-notes" size={Math.max(28, ringSize * 0.17)} color="onPrimary" />
               <Text variant="cardTitle" color="onPrimary" maxFontSizeMultiplier={1.3}>
                 Tap
               </Text>

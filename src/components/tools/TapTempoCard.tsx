@@ -15,7 +15,7 @@ interface TapTempoCardProps {
 
 function describeProgress({ tapCount, tempoBpm }: TapTempoCardProps): string {
   if (tempoBpm !== null) return `Average of the last ${tapCount} taps`;
-  if (tapCount === 0) return `Tap ${MIN_TAP_COUNT} beats to find the tempo`;
+  if (tapCount === 0) return 'Play your music and tap on every beat';
   if (tapCount < MIN_TAP_COUNT) return `${formatCount(MIN_TAP_COUNT - tapCount, 'more tap')} to go`;
   return 'Tap at least every 2 seconds';
 }
@@ -24,16 +24,19 @@ function describeProgress({ tapCount, tempoBpm }: TapTempoCardProps): string {
 export function TapTempoCard(props: TapTempoCardProps): ReactElement {
   const { tapCount, tempoBpm } = props;
   const { colors } = useTheme();
-  const segmentCount = tapCount < MIN_TAP_COUNT ? MIN_TAP_COUNT : MAX_TAP_COUNT;
+  const isCounting = tapCount < MIN_TAP_COUNT;
+  const segmentCount = isCounting ? MIN_TAP_COUNT : MAX_TAP_COUNT;
+  const figure = isCounting ? tapCount : (tempoBpm ?? '?');
+  const unit = isCounting ? `of ${MIN_TAP_COUNT} taps` : 'BPM';
 
   return (
     <HeroCard style={styles.card}>
-      <View accessible aria-label={tempoBpm === null ? 'No tempo yet' : `${tempoBpm} BPM`} style={styles.readout}>
+      <View accessible aria-label={`${figure} ${unit}`} style={styles.readout}>
         <Text variant="heroFigure" color="onHero" isFigure maxFontSizeMultiplier={1.2} style={styles.figure}>
-          {tempoBpm ?? '–'}
+          {figure}
         </Text>
         <Text variant="cardTitle" color="onHero">
-          BPM
+          {unit}
         </Text>
       </View>
       <View aria-hidden style={styles.segments}>
@@ -52,7 +55,7 @@ export function TapTempoCard(props: TapTempoCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  card: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
   readout: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   figure: { fontSize: 52, lineHeight: 58 },
   segments: { flexDirection: 'row', gap: 6 },

@@ -11,7 +11,7 @@ export const METRONOME_HELP: HelpTopic = {
     {
       icon: 'pulse-outline',
       title: 'Time signature and beat lights',
-      text: 'Choose 2/4, 3/4 or 4/4. Beat 1 has a higher, louder click. The numbered lights follow the clicks, so you can keep time where earpieces are not allowed.',
+      text: 'Choose 2/4, 3/4 or 4/4. Beat 1 has a higher, louder click. The lights under the dial follow the clicks, so you can keep time where earpieces are not allowed.',
     },
     {
       icon: 'musical-notes-outline',

@@ -14,7 +14,7 @@ export const TOOLS_HELP: HelpTopic = {
       text: 'The chips show one type, such as J for jumps or Sp for spins. The discipline filter hides the codes that your discipline does not use.',
     },
     {
-      icon: 'finger-print-outline',
+      icon: 'musical-notes-outline',
       title: 'BPM calculator',
       text: 'Play your music and tap the pad on every beat. The tempo appears after 4 taps and averages the last 8. A pause of over 2 seconds is left out. Tap Reset before another piece.',
     },
