@@ -1,3 +1,114 @@
-export function ElementsPane(_props: { highlightedEntryId?: string | null }): null {
-  return null;
+import { type ReactElement, useCallback, useState } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+
+import { hasPartners } from '../../domain/program/disciplines';
+import { useWindowLayout } from '../../hooks/common/useWindowLayout';
+import { selectPartnerView, selectProgram, selectVisibleEntries } from '../../state/editorSelectors';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { setPartnerView, setSelectedElementId } from '../../state/slices/editorSlice';
+import { spacing } from '../../theme/tokens';
+import { layoutStyles } from '../common/layoutStyles';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { CodePickerSheet } from './CodePickerSheet';
+import { ElementList } from './ElementList';
+import { ElementSheet } from './ElementSheet';
+import { MemberPickerSheet } from './MemberPickerSheet';
+import { NoElements } from './NoElements';
+import { PARTNER_OPTIONS } from './partnerOptions';
+import { ScoringRulesSheet } from './ScoringRulesSheet';
+import { TotalCard } from './TotalCard';
+import { TypedEntryBar } from './TypedEntryBar';
+
+/** A lower pane, as above a keyboard, shrinks the total card to one line. */
+const MIN_FULL_CARD_PANE_HEIGHT = 400;
+const MIN_ILLUSTRATED_PANE_HEIGHT = 580;
+
+type OpenSheet = 'details' | 'codePicker' | 'memberPicker' | 'scoringRules' | null;
+
+interface ElementsPaneProps {
+  /** The replay's current entry, which the list highlights and scrolls to. */
+  highlightedEntryId?: string | null;
 }
+
+export function ElementsPane({ highlightedEntryId = null }: ElementsPaneProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { isShort, hasThreePanes } = useWindowLayout();
+  const isPartnered = useAppSelector((state) => hasPartners(selectProgram(state).discipline));
+  const isEmpty = useAppSelector((state) => selectVisibleEntries(state).length === 0);
+  const partnerView = useAppSelector(selectPartnerView);
+  const selectedElementId = useAppSelector((state) => state.editor.selectedElementId);
+  const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
+  const [paneHeight, setPaneHeight] = useState(Infinity);
+
+  const showSheet = useCallback((sheet: OpenSheet) => {
+    Keyboard.dismiss();
+    setOpenSheet(sheet);
+  }, []);
+  const closeSheet = (): void => setOpenSheet(null);
+  const openElement = useCallback(
+    (elementId: string) => {
+      dispatch(setSelectedElementId(elementId));
+      showSheet('details');
+    },
+    [dispatch, showSheet],
+  );
+
+  return (
+    <View onLayout={({ nativeEvent }) => setPaneHeight(nativeEvent.layout.height)} style={layoutStyles.fill}>
+      <View style={[layoutStyles.fill, isShort && styles.columns]}>
+        {/* It scrolls only when a keyboard leaves too little height for both it and the entry bar. */}
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={isShort ? styles.sideSummary : styles.topSummary}
+          contentContainerStyle={[layoutStyles.column, styles.summary, hasThreePanes && styles.titledSummary]}
+        >
+          <TotalCard
+            isCompact={!isShort && paneHeight < MIN_FULL_CARD_PANE_HEIGHT}
+            onOpenRules={() => showSheet('scoringRules')}
+          />
+          {isPartnered && (
+            <SegmentedControl
+              label="Partner view"
+              options={PARTNER_OPTIONS}
+              value={partnerView}
+              onChange={(partner) => dispatch(setPartnerView(partner))}
+            />
+          )}
+        </ScrollView>
+        <View style={[layoutStyles.fill, isShort && styles.sideList]}>
+          {isEmpty ? (
+            <NoElements
+              hasIllustration={paneHeight >= MIN_ILLUSTRATED_PANE_HEIGHT}
+              onOpenPicker={() => showSheet('codePicker')}
+            />
+          ) : (
+            <ElementList highlightedEntryId={highlightedEntryId} onOpenElement={openElement} />
+          )}
+        </View>
+      </View>
+      <TypedEntryBar onOpenPicker={() => showSheet('codePicker')} />
+
+      <ElementSheet
+        elementId={openSheet === 'details' ? selectedElementId : null}
+        onAddMember={() => showSheet('memberPicker')}
+        onClose={closeSheet}
+      />
+      <MemberPickerSheet
+        elementId={openSheet === 'memberPicker' ? selectedElementId : null}
+        onClose={() => showSheet('details')}
+      />
+      <CodePickerSheet isVisible={openSheet === 'codePicker'} onClose={closeSheet} />
+      <ScoringRulesSheet isVisible={openSheet === 'scoringRules'} onClose={closeSheet} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 10, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.md },
+  titledSummary: { paddingTop: 0 },
+  topSummary: { flexGrow: 0, flexShrink: 1 },
+  sideSummary: { flexGrow: 0, width: '42%', marginRight: -spacing.lg },
+  columns: { flexDirection: 'row' },
+  sideList: { paddingTop: spacing.md },
+});

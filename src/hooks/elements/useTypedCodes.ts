@@ -1,0 +1,68 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { z } from 'zod';
+
+import { RefusalError } from '../../domain/RefusalError';
+import { deleteDraft, readDraft, writeDraft } from '../../services/database/repositories/draftRepository';
+import { selectProgram } from '../../state/editorSelectors';
+import { addTypedCodes } from '../../state/elementThunks';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { useAppStateChange } from '../common/useAppStateChange';
+import { useMessages } from '../common/useMessages';
+
+const DRAFT_KEY = 'typedCodes';
+const draftSchema = z.object({ programId: z.string(), text: z.string() });
+
+interface TypedCodes {
+  text: string;
+  /** Why the last submission was refused. It lasts until the text changes. */
+  error: string | undefined;
+  changeText(text: string): void;
+  submitText(): void;
+}
+
+/** The state of the typed-entry field. Text that was not added is stored, so it outlasts the pane and the process. */
+export function useTypedCodes(): TypedCodes {
+  const dispatch = useAppDispatch();
+  const { showError, tryAction } = useMessages();
+  const programId = useAppSelector((state) => selectProgram(state).id);
+  const [database] = useState(() => dispatch((_dispatch, _getState, dependencies) => dependencies.database));
+  const [storedText, setStoredText] = useState(() => {
+    const draft = draftSchema.safeParse(readDraft(database, DRAFT_KEY)).data;
+    return draft?.programId === programId ? draft.text : '';
+  });
+  const [text, setText] = useState(storedText);
+  const [error, setError] = useState<string>();
+
+  function storeText(nextText: string): void {
+    if (nextText === storedText) return;
+    setStoredText(nextText);
+    tryAction(() =>
+      nextText === ''
+        ? deleteDraft(database, DRAFT_KEY)
+        : writeDraft(database, DRAFT_KEY, { programId, text: nextText }),
+    );
+  }
+
+  const storeCurrentText = useEffectEvent(() => storeText(text));
+  useEffect(() => () => storeCurrentText(), []);
+  useAppStateChange('background', () => storeText(text));
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    setError(undefined);
+  }
+
+  function submitText(): void {
+    if (text.trim() === '') return;
+    try {
+      dispatch(addTypedCodes(text));
+      changeText('');
+      storeText('');
+    } catch (cause) {
+      if (cause instanceof RefusalError) setError(cause.message);
+      else showError(cause);
+    }
+  }
+
+  return { text, error, changeText, submitText };
+}
