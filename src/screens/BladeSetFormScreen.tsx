@@ -4,11 +4,13 @@ import { useWatch } from 'react-hook-form';
 
 import { ThresholdSummary } from '../components/blades/ThresholdSummary';
 import { Button } from '../components/common/Button';
+import { Card } from '../components/common/Card';
 import { DiscardGuard } from '../components/common/DiscardGuard';
 import { FieldFrame } from '../components/common/FieldFrame';
 import { FormTextField } from '../components/common/FormTextField';
 import { StackScreen } from '../components/common/StackScreen';
 import { Text } from '../components/common/Text';
+import { formStyles } from '../components/log/formStyles';
 import { bladeSetDraftSchema, createBladeSetFormSchema } from '../domain/blades/formSchemas';
 import { DEFAULT_WARN_AT_PERCENT } from '../domain/log/types';
 import { useBladeSets } from '../hooks/blades/useBladeSets';
@@ -56,25 +58,33 @@ export function BladeSetFormScreen({ route }: StaticScreenProps<{ bladeSetId?: s
       title={bladeSet ? 'Edit blade set' : 'New blade set'}
       footer={<Button label="Save blade set" onPress={saveSet} />}
     >
-      <FormTextField control={control} name="name" label="Name" placeholder="Free skates" returnKeyType="done" />
-      <FormTextField
-        control={control}
-        name="intervalHours"
-        label="Grind every"
-        hint="Counted as the full length of each session on these blades."
-        keyboardType="decimal-pad"
-        selectTextOnFocus
-        trailing={<Text color="secondaryText">hours</Text>}
-      />
-      <FormTextField
-        control={control}
-        name="warnAtPercent"
-        label="Warn me at"
-        hint="Leaves you time to book the sharpener. Enter 100 for no early warning."
-        keyboardType="number-pad"
-        selectTextOnFocus
-        trailing={<Text color="secondaryText">% of the interval</Text>}
-      />
+      <Card style={formStyles.card}>
+        <FormTextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Such as Free skates"
+          returnKeyType="done"
+        />
+        <FormTextField
+          control={control}
+          name="intervalHours"
+          label="Grind every"
+          hint="The whole of each session counts."
+          keyboardType="decimal-pad"
+          selectTextOnFocus
+          trailing={<Text color="secondaryText">hours</Text>}
+        />
+        <FormTextField
+          control={control}
+          name="warnAtPercent"
+          label="Warn me at"
+          hint="Leaves you time to book the sharpener. Enter 100 for no early warning."
+          keyboardType="number-pad"
+          selectTextOnFocus
+          trailing={<Text color="secondaryText">% of the interval</Text>}
+        />
+      </Card>
       <ThresholdSummary intervalHours={intervalHours} warnAtPercent={warnAtPercent} />
       {bladeSet && !bladeSet.isRetired && (
         <FieldFrame label="Retire" isLabelHidden hint={retirementHint}>

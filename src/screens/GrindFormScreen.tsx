@@ -5,12 +5,14 @@ import { Controller, useWatch } from 'react-hook-form';
 import { GrindPreview } from '../components/blades/GrindPreview';
 import { SameDayOrderField } from '../components/blades/SameDayOrderField';
 import { Button } from '../components/common/Button';
+import { Card } from '../components/common/Card';
 import { ConfirmDialog } from '../components/common/ConfirmDialog';
 import { DiscardGuard } from '../components/common/DiscardGuard';
 import { FormTextField } from '../components/common/FormTextField';
 import { IconButton } from '../components/common/IconButton';
 import { StackScreen } from '../components/common/StackScreen';
 import { DateField } from '../components/log/DateField';
+import { formStyles } from '../components/log/formStyles';
 import { createGrindFormSchema, grindDraftSchema } from '../domain/blades/formSchemas';
 import { useBladeSets } from '../hooks/blades/useBladeSets';
 import { useGrinds } from '../hooks/blades/useGrinds';
@@ -61,25 +63,27 @@ export function GrindFormScreen({ route }: StaticScreenProps<{ bladeSetId: strin
       }
       footer={<Button label="Save grind" onPress={saveGrind} />}
     >
-      <Controller
-        control={control}
-        name="date"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <DateField label="Date" value={value} maxDate={today} error={error?.message} onChange={onChange} />
-        )}
-      />
-      <Controller
-        control={control}
-        name="sameDayOrder"
-        render={({ field: { value, onChange } }) => <SameDayOrderField value={value} onChange={onChange} />}
-      />
-      <FormTextField
-        control={control}
-        name="note"
-        label="Note"
-        placeholder="Hollow, sharpener, how they feel"
-        multiline
-      />
+      <Card style={formStyles.card}>
+        <Controller
+          control={control}
+          name="date"
+          render={({ field: { value, onChange }, fieldState: { error } }) => (
+            <DateField label="Date" value={value} maxDate={today} error={error?.message} onChange={onChange} />
+          )}
+        />
+        <Controller
+          control={control}
+          name="sameDayOrder"
+          render={({ field: { value, onChange } }) => <SameDayOrderField value={value} onChange={onChange} />}
+        />
+        <FormTextField
+          control={control}
+          name="note"
+          label="Note"
+          placeholder="Hollow, sharpener, how they feel"
+          multiline
+        />
+      </Card>
       {bladeSet && <GrindPreview bladeSet={bladeSet} editedGrind={grind} date={date} sameDayOrder={sameDayOrder} />}
       {grind && isConfirmingDeletion && (
         <ConfirmDialog

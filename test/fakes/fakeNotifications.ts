@@ -6,17 +6,22 @@ export interface FakeNotifications extends Notifications {
   promptResult: NotificationPermission;
   promptCount: number;
   sent: LocalNotification[];
+  /** Before the app has subscribed, this is the tap that launches it. */
   emitTap(): void;
 }
 
 export function createFakeNotifications(): FakeNotifications {
   const tapListeners = new Set<() => void>();
+  let hasLaunchTap = false;
   const notifications: FakeNotifications = {
     permission: 'granted',
     promptResult: 'granted',
     promptCount: 0,
     sent: [],
-    emitTap: () => tapListeners.forEach((listener) => listener()),
+    emitTap() {
+      hasLaunchTap = tapListeners.size === 0;
+      tapListeners.forEach((listener) => listener());
+    },
     getPermission: async () => notifications.permission,
     async requestPermission() {
       notifications.promptCount += 1;
@@ -28,6 +33,7 @@ export function createFakeNotifications(): FakeNotifications {
     },
     subscribeToTaps(listener) {
       tapListeners.add(listener);
+      if (hasLaunchTap) notifications.emitTap();
       return () => tapListeners.delete(listener);
     },
   };

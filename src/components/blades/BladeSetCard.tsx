@@ -13,6 +13,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { layoutStyles } from '../common/layoutStyles';
+import { Touchable } from '../common/Touchable';
 import { BladeSetHeading } from './BladeSetHeading';
 import { GrindHistory } from './GrindHistory';
 import { WearMeter } from './WearMeter';
@@ -29,22 +30,29 @@ export function BladeSetCard({ wear }: { wear: BladeWear }): ReactElement {
     if (tryAction(() => dispatch(editBladeSet(bladeSetId, { isRetired: false })))) showMessage(`${name} back in use`);
   }
 
+  function openForm(): void {
+    navigation.navigate('BladeSetForm', { bladeSetId });
+  }
+
   const editButton = (
     <IconButton
       icon="create-outline"
       label={`Edit ${name}`}
       color="secondaryText"
-      onPress={() => navigation.navigate('BladeSetForm', { bladeSetId })}
+      onPress={openForm}
       style={styles.editButton}
     />
   );
 
   return (
     <Card style={styles.card}>
-      <BladeSetHeading
-        wear={wear}
-        subtitle={latestGrind ? `Last grind ${formatShortDate(latestGrind.date, today)}` : 'No grind recorded yet'}
-      />
+      {/* A larger target for the edit button, which is the one that screen readers reach. */}
+      <Touchable role="none" accessible={false} onPress={openForm}>
+        <BladeSetHeading
+          wear={wear}
+          subtitle={latestGrind ? `Last grind ${formatShortDate(latestGrind.date, today)}` : 'No grind recorded yet'}
+        />
+      </Touchable>
       {isRetired ? (
         <View style={layoutStyles.row}>
           <Button

@@ -36,6 +36,13 @@ export function BladeSetHeading({ wear: { bladeSet, state }, subtitle }: BladeSe
 }
 
 const styles = StyleSheet.create({
-  details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   names: { flexGrow: 1, flexBasis: 140 },
 });

@@ -7,6 +7,7 @@ import { useWearList } from '../../hooks/blades/useWearList';
 import { EmptyState } from '../common/EmptyState';
 import { Illustration } from '../common/Illustration';
 import { layoutStyles } from '../common/layoutStyles';
+import { Text } from '../common/Text';
 import { BladeSetCard } from './BladeSetCard';
 import { NotificationNotice } from './NotificationNotice';
 
@@ -30,6 +31,12 @@ export function BladesTab(): ReactElement {
       {[...activeSets, ...retiredSets].map((wear) => (
         <BladeSetCard key={wear.bladeSet.id} wear={wear} />
       ))}
+      {activeSets.some(({ grindCount }) => grindCount === 0) && (
+        <Text variant="secondary">
+          Each session you log adds its length to its blades. Record your last grind, even if it was weeks ago, and the
+          count starts from there.
+        </Text>
+      )}
     </ScrollView>
   );
 }

@@ -12,7 +12,7 @@ export function NotificationNotice(): ReactElement | null {
     <Banner
       icon="notifications-off-outline"
       title="Notifications are off"
-      message="Your hours still count, but reminders only show in the Log tab."
+      message="Sharpening reminders only show in the Log tab."
       action={{ label: permission === 'askable' ? 'Turn on' : 'Open settings', onPress: changePermission }}
     />
   );

@@ -9,7 +9,7 @@ const LABEL = 'Before or after that day’s skating?';
 const ORDER_TEXT = {
   recorded: {
     label: 'As logged',
-    hint: 'Sessions you log for that day after this grind count towards the next one. Those logged earlier do not.',
+    hint: 'Skating you logged before this grind was on the old edge. Any you log later counts towards the next grind.',
   },
   before: { label: 'Before', hint: 'You skated on the fresh edge, so all of that day counts towards the next grind.' },
   after: { label: 'After', hint: 'You skated on the old edge, so none of that day counts towards the next grind.' },

@@ -29,7 +29,7 @@ export function ThresholdSummary(values: Omit<BladeSetFormValues, 'name'>): Reac
         />
         <ListRow
           icon="alert-circle-outline"
-          tone="error"
+          tone="warning"
           title={STATE_APPEARANCE.due.label}
           value={describeThreshold(thresholds?.dueMinutes)}
         />
