@@ -31,7 +31,7 @@ export function SessionFormScreen({ route }: StaticScreenProps<{ sessionId?: str
   const { createId } = useServices();
   const { tryAction, showMessage } = useMessages();
   const currencySymbol = useAppSelector((state) => state.settings.currencySymbol);
-  const { form, baselineValues, isRecovered, selectSessionType, enterText } = useSessionForm(sessionId);
+  const { form, baselineValues, bladeSets, isRecovered, selectSessionType, enterText } = useSessionForm(sessionId);
   // With one id for the life of the form, a double tap on Save stores one session.
   const [storedId] = useState(() => sessionId ?? createId());
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -95,7 +95,7 @@ export function SessionFormScreen({ route }: StaticScreenProps<{ sessionId?: str
             </Text>
           }
         />
-        <BladeSetField control={control} />
+        <BladeSetField control={control} bladeSets={bladeSets} />
         <FormTextField control={control} name="note" label="Note" placeholder="How did it go?" multiline />
       </Card>
       <ActivityFields form={form} />

@@ -1,17 +1,19 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { useBladeSets } from '../../hooks/blades/useBladeSets';
+import type { BladeSet } from '../../domain/log/types';
 import type { SessionFormControl } from '../../hooks/log/useSessionForm';
 import { Chip } from '../common/Chip';
 import { FieldFrame } from '../common/FieldFrame';
 import { ChipRow } from './ChipRow';
 
-/** Offers the sets in use, and a retired set only to the session that already has it. */
-export function BladeSetField({ control }: { control: SessionFormControl }): ReactElement {
+interface BladeSetFieldProps {
+  control: SessionFormControl;
+  bladeSets: BladeSet[];
+}
+
+export function BladeSetField({ control, bladeSets }: BladeSetFieldProps): ReactElement {
   const { field } = useController({ control, name: 'bladeSetId' });
-  const [initialId] = useState(field.value);
-  const bladeSets = useBladeSets().filter(({ id, isRetired }) => !isRetired || id === initialId);
 
   return (
     <FieldFrame

@@ -1,21 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
+import { Keyboard } from 'react-native';
 
-import { addCalendarDays, formatDate, parseCalendarDate, toCalendarDate } from '../../domain/log/calendar';
+import { addCalendarDays, formatDate } from '../../domain/log/calendar';
 import { useToday } from '../../hooks/common/useToday';
-import { spacing } from '../../theme/tokens';
 import { Chip } from '../common/Chip';
 import type { FieldFrameProps } from '../common/FieldFrame';
 import { SelectField } from '../common/SelectField';
 import { Sheet } from '../common/Sheet';
 import { ChipRow } from './ChipRow';
-
-const LOCALE = 'en-GB';
-/** The calendar's header and six weeks. */
-const CALENDAR_HEIGHT = 436;
-
-registerTranslation(LOCALE, enGB);
+import { MonthCalendar } from './MonthCalendar';
 
 interface DateFieldProps extends Omit<FieldFrameProps, 'children'> {
   /** Calendar dates, yyyy-MM-dd. */
@@ -55,21 +48,8 @@ export function DateField(props: DateFieldProps): ReactElement {
             <Chip key={label} label={label} isSelected={date === value} onPress={() => selectDate(date)} />
           ))}
         </ChipRow>
-        <View style={styles.calendar}>
-          <Calendar
-            locale={LOCALE}
-            mode="single"
-            startWeekOnMonday
-            date={parseCalendarDate(value)}
-            validRange={maxDate === undefined ? undefined : { endDate: parseCalendarDate(maxDate) }}
-            onChange={({ date }: { date?: Date }) => date && selectDate(toCalendarDate(date))}
-          />
-        </View>
+        <MonthCalendar value={value} maxDate={maxDate} onSelect={selectDate} />
       </Sheet>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  calendar: { height: CALENDAR_HEIGHT, marginHorizontal: -spacing.lg, marginVertical: -spacing.md },
-});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import type { IconName } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
@@ -16,7 +16,9 @@ interface StatTileProps {
 export function StatTile({ icon, label, value }: StatTileProps): ReactElement {
   return (
     <Card accessible aria-label={`${label}, ${value}`} style={styles.tile}>
-      <IconTile icon={icon} size={36} />
+      <View style={styles.disc}>
+        <IconTile icon={icon} size={36} />
+      </View>
       <Text variant="cardTitle" weight="bold" isFigure numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
         {value}
       </Text>
@@ -29,5 +31,6 @@ export function StatTile({ icon, label, value }: StatTileProps): ReactElement {
 
 const styles = StyleSheet.create({
   tile: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  disc: { borderRadius: radii.pill, overflow: 'hidden' },
   value: { marginTop: 6 },
 });

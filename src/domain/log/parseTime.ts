@@ -2,7 +2,7 @@ import { RefusalError } from '../RefusalError';
 import { parseDecimal } from '../text/parseDecimal';
 import { MINUTES_PER_HOUR, toTimeOfDay } from './duration';
 
-const TIME_PATTERN = /^(\d{1,2}?)(?:\s*[:.,h]?\s*(\d{2}))?\s*(?:([ap])\.?\s*(?:m\.?)?)?$/;
+const TIME_PATTERN = /^(\d{1,2})(?:\s*[:.,h]?\s*(\d{2}))?\s*(?:([ap])\.?\s*(?:m\.?)?)?$/;
 
 /** Returns HH:mm for a typed time such as "7", "730", "7.30", "19:30" or "7:30 pm", and null for anything else. */
 export function parseTime(text: string): string | null {

@@ -10,6 +10,7 @@ import {
   sessionDraftSchema,
   type SessionFormValues,
 } from '../../domain/log/sessionFormValues';
+import type { BladeSet } from '../../domain/log/types';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { readTypePrefill } from '../../state/logSessionThunks';
 import { useBladeSets } from '../blades/useBladeSets';
@@ -24,6 +25,8 @@ export type SessionFormControl = Control<SessionFormValues, unknown, SessionDeta
 interface SessionForm {
   form: SessionFormMethods;
   baselineValues: SessionFormValues;
+  /** The sets in use, and a retired one only if the stored session has it. */
+  bladeSets: BladeSet[];
   isRecovered: boolean;
   /** Sets the type. In a new session, it also copies that type's last values into the fields not yet edited. */
   selectSessionType(sessionTypeId: string): void;
@@ -39,8 +42,8 @@ export function useSessionForm(sessionId: string | undefined): SessionForm {
   const dispatch = useAppDispatch();
   const today = useToday();
   const types = { session: useLogTypes('session'), activity: useLogTypes('activity') };
-  const bladeSets = useBladeSets();
   const baselineValues = useBaselineValues(sessionId);
+  const bladeSets = useBladeSets().filter(({ id, isRetired }) => !isRetired || id === baselineValues.bladeSetId);
   const currencySymbol = useAppSelector((state) => state.settings.currencySymbol);
   const resolver = useMemo(() => zodResolver(createSessionFormSchema(currencySymbol)), [currencySymbol]);
   const form = useForm({ resolver, defaultValues: baselineValues, mode: 'onTouched' });
@@ -91,5 +94,5 @@ export function useSessionForm(sessionId: string | undefined): SessionForm {
     revalidateDependentFields();
   }
 
-  return { form, baselineValues, isRecovered: draft !== undefined, selectSessionType, enterText };
+  return { form, baselineValues, bladeSets, isRecovered: draft !== undefined, selectSessionType, enterText };
 }
