@@ -3,11 +3,10 @@ import { View } from 'react-native';
 
 import { useReplay } from '../../context/ReplayContext';
 import { useServices } from '../../context/ServicesContext';
+import { useTouchDownHandlers } from '../../hooks/tools/useTouchDownHandlers';
 import { IconButton } from '../common/IconButton';
 import { layoutStyles } from '../common/layoutStyles';
 import { HeroButton } from './HeroButton';
-
-const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
 interface MarkButtonProps {
   targetName: string;
@@ -22,11 +21,11 @@ export function MarkButton({ targetName, isCompact, onMark, onCancel }: MarkButt
   const { controller } = useReplay();
   const { haptics } = useServices();
 
-  function markPosition(): void {
+  const touchDownHandlers = useTouchDownHandlers(() => {
     const positionMs = controller.getPositionMs();
     haptics.tick();
     onMark(positionMs);
-  }
+  });
 
   return (
     <View style={layoutStyles.row}>
@@ -35,10 +34,7 @@ export function MarkButton({ targetName, isCompact, onMark, onCancel }: MarkButt
         label="Mark"
         detail={targetName}
         isCompact={isCompact}
-        onPressIn={markPosition}
-        // TalkBack's double tap sends this action and no touch.
-        accessibilityActions={ACTIVATE_ACTIONS}
-        onAccessibilityAction={markPosition}
+        {...touchDownHandlers}
         style={layoutStyles.fill}
       />
       {onCancel && <IconButton icon="close" variant="raised" label="Cancel marking" onPress={onCancel} />}

@@ -27,7 +27,7 @@ export function MusicPromptCard({ onOpenSettings }: { onOpenSettings(): void }):
         <Text variant="secondary" numberOfLines={3}>
           {isUnavailable
             ? `Your marks are kept. Choose “${musicName}” again.`
-            : `Choose a file of up to ${MAX_MUSIC_MEGABYTES} MB to mark and replay to.`}
+            : `Choose a track of up to ${MAX_MUSIC_MEGABYTES} MB from your own library.`}
         </Text>
       </View>
       <IconButton

@@ -39,7 +39,16 @@ const Markers = memo(function Markers({ width }: { width: number }) {
       <Svg width={width} height={width / 2}>
         {listPlacedEntries(strokes, entries, partnerView).map(({ entry, point }) => {
           const { x, y } = projectPoint(projection, point);
-          return <Circle key={entry.id} cx={x} cy={y} r={width / MARKER_RATIO} fill={colors.text} />;
+          return (
+            <Circle
+              key={entry.id}
+              testID={`replay-marker-${entry.number}`}
+              cx={x}
+              cy={y}
+              r={width / MARKER_RATIO}
+              fill={colors.text}
+            />
+          );
         })}
       </Svg>
     </View>

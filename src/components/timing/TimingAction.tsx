@@ -71,7 +71,7 @@ export function TimingAction({ target, musicPicker, isCompact, onEndRequest }: T
           tone="success"
           icon="checkmark-circle"
           title="Everything is timed"
-          message={isCompact ? undefined : 'Tap a row to adjust it or play from there.'}
+          message={isCompact ? undefined : 'Tap a row to adjust it.'}
           action={{ label: 'Replay', onPress: () => runCommand(({ playFromStart }) => playFromStart()) }}
         />
       );

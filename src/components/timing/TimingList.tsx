@@ -8,7 +8,7 @@ import { formatEntry } from '../../domain/notation/formatElement';
 import { clampValue } from '../../domain/pattern/geometry';
 import type { ProgramEntry } from '../../domain/program/entries';
 import { formatStart } from '../../domain/timing/formatTiming';
-import { selectProgram, selectSelectedEntryId, selectVisibleEntries } from '../../state/editorSelectors';
+import { selectProgram, selectVisibleEntries } from '../../state/editorSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { selectTimingFlags } from '../../state/timingSelectors';
 import { Card } from '../common/Card';
@@ -21,17 +21,19 @@ interface TimingListProps {
   /** The entry that the Mark button or the keypad acts on. */
   nextEntryId: string | undefined;
   header: ReactElement;
+  /** Lets the header scroll away with the rows. */
+  isCompact: boolean;
   emptyState: ReactElement;
   /** Must be stable, so that a replay step renders only the rows that it changes. */
   onPressEntry(entryId: string): void;
 }
 
-export function TimingList({ nextEntryId, header, emptyState, onPressEntry }: TimingListProps): ReactElement {
+export function TimingList(props: TimingListProps): ReactElement {
+  const { nextEntryId, header, isCompact, emptyState, onPressEntry } = props;
   const { currentEntryIds } = useReplay();
   const program = useAppSelector(selectProgram);
   const entries = useAppSelector(selectVisibleEntries);
   const flags = useAppSelector(selectTimingFlags);
-  const selectedEntryId = useAppSelector(selectSelectedEntryId);
   const isMotionReduced = useReducedMotion();
   const rowHeight = Math.round(ROW_HEIGHT * clampValue(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE));
   const listRef = useRef<FlatList<ProgramEntry>>(null);
@@ -41,23 +43,28 @@ export function TimingList({ nextEntryId, header, emptyState, onPressEntry }: Ti
     const index = entries.findIndex(({ id }) => id === entryId);
     if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: !isMotionReduced });
   });
-  // With two partners, the list stays with whichever is higher in it. The first entry leaves the header in view.
+  // With two partners, the list stays with whichever is higher in it.
   const currentEntryId = entries.find(({ id }) => currentEntryIds.includes(id))?.id;
+  // Until the first entry is timed, the header's hint stays in view.
   const laterNextEntryId = nextEntryId === entries[0]?.id ? undefined : nextEntryId;
   useEffect(() => scrollToEntry(laterNextEntryId), [laterNextEntryId]);
   useEffect(() => scrollToEntry(currentEntryId), [currentEntryId]);
 
+  const firstRowOffset = isCompact ? headerHeight : 0;
+  const measuredHeader = (
+    <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>
+  );
+
   return (
     <Card isFlush style={styles.card}>
+      {!isCompact && measuredHeader}
       <FlatList
         ref={listRef}
         data={entries}
         initialNumToRender={16}
         windowSize={7}
-        getItemLayout={(_, index) => ({ index, length: rowHeight, offset: headerHeight + index * rowHeight })}
-        ListHeaderComponent={
-          <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>
-        }
+        getItemLayout={(_, index) => ({ index, length: rowHeight, offset: firstRowOffset + index * rowHeight })}
+        ListHeaderComponent={isCompact ? measuredHeader : null}
         ListEmptyComponent={emptyState}
         style={styles.list}
         renderItem={({ item: { id, number, partner, members }, index }) => (
@@ -71,7 +78,6 @@ export function TimingList({ nextEntryId, header, emptyState, onPressEntry }: Ti
             flag={flags.get(id)}
             isCurrent={currentEntryIds.includes(id)}
             isNext={id === nextEntryId}
-            isSelected={id === selectedEntryId}
             hasDivider={index > 0 || headerHeight > 0}
             height={rowHeight}
             onPress={onPressEntry}

@@ -11,6 +11,7 @@ import { useTimingTarget } from '../../hooks/timing/useTimingTarget';
 import { useAppDispatch } from '../../state/hooks';
 import { setSelectedElementId } from '../../state/slices/editorSlice';
 import { spacing } from '../../theme/tokens';
+import { Banner } from '../common/Banner';
 import { layoutStyles } from '../common/layoutStyles';
 import { PermissionDialog } from '../common/PermissionDialog';
 import { EntryTimingSheet } from './EntryTimingSheet';
@@ -93,12 +94,22 @@ export function TimingPane({ showsRink }: { showsRink: boolean }): ReactElement 
         ) : (
           <MusicPromptCard onOpenSettings={() => setAreSettingsVisible(true)} />
         )}
+        {canPlay && musicStatus === 'unavailable' && (
+          <Banner
+            tone="warning"
+            icon="warning"
+            title="Music file unavailable"
+            message="Using the metronome."
+            action={{ label: 'Choose', onPress: chooseMusic }}
+          />
+        )}
       </View>
       <View style={[layoutStyles.fill, gapStyle]}>
         <View style={layoutStyles.fill}>
           <TimingList
             nextEntryId={target.entry?.id}
-            header={<TimingListHeader showsPatternHint={!showsRink} onChooseMusic={chooseMusic} />}
+            header={<TimingListHeader showsPatternHint={!showsRink} />}
+            isCompact={isCompact}
             emptyState={<NoElementsNotice isCompact={isCompact} />}
             onPressEntry={openEntry}
           />

@@ -25,14 +25,13 @@ interface TimingRowProps {
   isCurrent: boolean;
   /** The Mark button or the keypad acts on this entry. */
   isNext: boolean;
-  isSelected: boolean;
   hasDivider: boolean;
   height: number;
   onPress(entryId: string): void;
 }
 
 export const TimingRow = memo(function TimingRow(props: TimingRowProps) {
-  const { entryId, number, code, partner, startText, lengthBeats, flag, isCurrent, isNext, isSelected } = props;
+  const { entryId, number, code, partner, startText, lengthBeats, flag, isCurrent, isNext } = props;
   const { colors } = useTheme();
   const partnerText = partner === 'both' ? null : PARTNER_LABELS[partner];
   const lengthText = lengthBeats === null ? null : formatLength(lengthBeats);
@@ -53,7 +52,7 @@ export const TimingRow = memo(function TimingRow(props: TimingRowProps) {
         isCurrent && { backgroundColor: colors.primaryContainer },
       ]}
     >
-      <NumberBadge number={number} isHighlighted={isCurrent || isSelected} />
+      <NumberBadge number={number} isHighlighted={isCurrent} />
       <View style={layoutStyles.fill}>
         <Text variant="row" weight="semibold" numberOfLines={1}>
           {code}

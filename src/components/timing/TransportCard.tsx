@@ -31,7 +31,9 @@ export function TransportCard({ isCompact, isBusy, onOpenSettings }: TransportCa
   const runCommand = useReplayCommand();
   const clockText = useReplayClockText();
   const program = useAppSelector(selectProgram);
-  const title = program.timingMode === 'beat' ? formatRhythm(program) : program.musicName;
+  const title = [program.timingMode === 'beat' && formatRhythm(program), source === 'music' && program.musicName]
+    .filter(Boolean)
+    .join(' · ');
   const isWaiting = isBusy || isLoading;
 
   const rewindButton = (

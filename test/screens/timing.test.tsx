@@ -1,0 +1,171 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { Program } from '../../src/domain/program/types';
+import { readProgram } from '../../src/services/database/repositories/programRepository';
+import { buildElement, buildProgram, buildStroke } from '../builders/programBuilders';
+import { LANDSCAPE_TABLET_WINDOW, press, renderEditor, setWindowSize, typeText } from '../harness/renderApp';
+
+const MUSIC = { musicPath: 'media/song', musicName: 'Song.m4a', musicDurationMs: 160_000 };
+
+async function renderTiming(overrides: Partial<Program>, { hasMusicFile = true } = {}) {
+  const program = buildProgram(overrides);
+  const { services, database } = await renderEditor(program, {
+    pane: 'Timing',
+    prepare({ services: { fileStore } }) {
+      if (hasMusicFile) fileStore.files.set(fileStore.getMediaUri(MUSIC.musicPath), 'audio');
+    },
+  });
+  return { services, readStoredProgram: () => readProgram(database, program.id) };
+}
+
+describe('a time-based program', () => {
+  const buildJumps = (startMs: number | null = null): Partial<Program> => ({
+    ...MUSIC,
+    elements: [buildElement({ codeId: '2A', startMs }), buildElement({ codeId: '3T' })],
+  });
+
+  test('Mark stamps the position at touch-down, ticks and names the next element', async () => {
+    const { services, readStoredProgram } = await renderTiming(buildJumps());
+    await press('Play');
+    services.audioPlayer.positionMs = 16_240;
+
+    fireEvent(screen.getByRole('button', { name: 'Mark 2A' }), 'pressIn');
+
+    expect(readStoredProgram().elements[0].startMs).toBe(16_240);
+    expect(services.haptics.tickCount).toBe(1);
+    expect(screen.getByRole('button', { name: 'Mark 3T' })).toBeVisible();
+  });
+
+  test('a screen reader’s press, which has no touch-down, also marks', async () => {
+    const { services, readStoredProgram } = await renderTiming(buildJumps());
+    await press('Play');
+    services.audioPlayer.positionMs = 5000;
+
+    await press('Mark 2A');
+
+    expect(readStoredProgram().elements[0].startMs).toBe(5000);
+  });
+
+  test('a mark moves by 0.1 s', async () => {
+    const { readStoredProgram } = await renderTiming(buildJumps(16_200));
+    await press(/^Timing of 1/);
+
+    await press('0.1 seconds later');
+
+    expect(readStoredProgram().elements[0].startMs).toBe(16_300);
+  });
+
+  test('"Mark again" plays from before the old mark and makes it the next one', async () => {
+    const { services } = await renderTiming(buildJumps(16_200));
+    await press(/^Timing of 1/);
+
+    await press('Mark again');
+
+    expect(services.audioPlayer.positionMs).toBe(13_200);
+    expect(screen.getByRole('button', { name: 'Mark 2A' })).toBeVisible();
+  });
+
+  test('missing music can be chosen again, keeping the marks', async () => {
+    const { services, readStoredProgram } = await renderTiming(buildJumps(16_200), { hasMusicFile: false });
+    expect(screen.getByText('Music file unavailable')).toBeVisible();
+    services.pickers.nextResult = services.fileStore.createPickedFile('Song.m4a', 'audio');
+
+    await press('Choose music again');
+
+    expect(screen.queryByText('Music file unavailable')).toBeNull();
+    expect(readStoredProgram().elements[0].startMs).toBe(16_200);
+  });
+
+  test('a failed picker is explained, with a link to settings', async () => {
+    const { services } = await renderTiming({});
+    services.pickers.nextResult = new Error('permission denied');
+
+    await press('Choose music');
+    await press('Open settings');
+
+    expect(services.systemSettings.openedPages).toEqual(['app']);
+  });
+
+  test('changing the timing mode clears the marks only after confirmation', async () => {
+    const { readStoredProgram } = await renderTiming(buildJumps(16_200));
+    await press(/^Timing settings/);
+    await press('Beat-based', 'radio');
+    expect(readStoredProgram().elements[0].startMs).toBe(16_200);
+
+    await press('Change and clear');
+
+    expect(readStoredProgram()).toMatchObject({ timingMode: 'beat', elements: [{ startMs: null }, { startMs: null }] });
+  });
+});
+
+describe('a beat-based program', () => {
+  const buildDance = (): Partial<Program> => ({
+    discipline: 'solo_dance_uk',
+    timingMode: 'beat',
+    elements: ['RFO', 'LFI', 'RFI'].map((codeId) => buildElement({ codeId })),
+  });
+
+  test('one tap a step enters the beats, halves included', async () => {
+    await renderTiming(buildDance());
+
+    for (const length of ['4 beats', '1½ beats', '½ beat']) await press(length);
+
+    expect(screen.getByRole('button', { name: 'Timing of 3, RFI, Bar 2, beat 2½, ½ beat' })).toBeVisible();
+  });
+
+  test('a refused bar count stays in its field with the cause', async () => {
+    await renderTiming(buildDance());
+    await press(/^Timing settings/);
+
+    typeText('Bars', '900');
+    fireEvent(screen.getByLabelText('Bars'), 'submitEditing');
+
+    expect(screen.getByText('Enter a whole number from 1 to 300')).toBeVisible();
+    expect(screen.getByLabelText('Bars')).toHaveDisplayValue('900');
+  });
+
+  test('beat 1 is marked against the music', async () => {
+    const { services, readStoredProgram } = await renderTiming({ ...buildDance(), ...MUSIC });
+    await press(/^Timing settings/);
+    await press('Play and mark beat 1');
+    services.audioPlayer.positionMs = 4350;
+
+    await press('Mark beat 1');
+
+    expect(readStoredProgram().firstBeatMs).toBe(4350);
+  });
+
+  test('missing music falls back to the metronome and says so', async () => {
+    const { services } = await renderTiming({ ...buildDance(), ...MUSIC }, { hasMusicFile: false });
+
+    await press('Play');
+
+    expect(services.audioPlayer.getStatus().track?.uri).toContain('click-track');
+    expect(screen.getByText('Using the metronome.')).toBeVisible();
+  });
+});
+
+describe('a replay', () => {
+  const program = { ...MUSIC, strokes: [buildStroke()], elements: [buildElement({ startMs: 1000 })] };
+
+  test('continues through a change of pane and a rotation', async () => {
+    const { services } = await renderTiming(program);
+    await press('Play');
+
+    await press('Elements', 'tab');
+    setWindowSize(LANDSCAPE_TABLET_WINDOW);
+
+    expect(services.audioPlayer.getStatus().isPlaying).toBe(true);
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeVisible();
+  });
+
+  test('stops when the editor closes', async () => {
+    const { services } = await renderTiming(program);
+    await press('Play');
+
+    await press('Back');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(services.audioPlayer.getStatus().isPlaying).toBe(false);
+  });
+});
