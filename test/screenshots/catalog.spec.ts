@@ -1,4 +1,4 @@
-import { captureScreen, openPreview, tap, test } from '../browser/preview';
+import { captureScreen, createProgram, openPane, openPreview, tap, test } from '../browser/preview';
 
 async function searchCodes(page, query) {
   await page.getByRole('textbox', { name: 'Search codes' }).last().fill(query);
@@ -35,4 +35,22 @@ test('code finder', async ({ page }) => {
 
   await searchCodes(page, 'zamboni');
   await captureScreen(page, 'catalog-no-results');
+});
+
+test('code picker', async ({ page }) => {
+  await openPreview(page);
+  await createProgram(page, { name: 'Free dance', discipline: 'Couples dance' });
+  await openPane(page, 'Elements');
+  await tap(page, 'Add from the code finder');
+  await captureScreen(page, 'catalog-picker');
+
+  await tap(page, /^Add PSt,/);
+  await searchCodes(page, 'lfo');
+  await tap(page, /^Add LFO,/);
+  await tap(page, /^Add LFOI,/);
+  await tap(page, /^Add LFO,/);
+  await captureScreen(page, 'catalog-picker-added');
+
+  await searchCodes(page, 'axel');
+  await captureScreen(page, 'catalog-picker-other-discipline');
 });

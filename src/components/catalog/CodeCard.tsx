@@ -26,10 +26,8 @@ interface CodeCardProps {
 }
 
 function listValueNotes(code: ElementCode, discipline: Discipline | null): string[] {
-  const namesDisciplines = discipline === null && code.disciplines.length < DISCIPLINES.length;
   const notes = [
-    namesDisciplines && code.disciplines.map((name) => DISCIPLINE_LABELS[name]).join(', '),
-    code.isScored && code.season === null && 'No published value: add your own',
+    code.isScored && code.season === null && 'No published value. You can set one in a program',
     code.partnerParts !== null && 'Values for each partner',
     discipline !== null && usesCouplesValue(code, discipline) && 'Couples value',
     code.season !== null && code.season !== VALUES_SEASON && `${code.season} season`,
@@ -56,13 +54,21 @@ export const CodeCard = memo(function CodeCard({ code, discipline, addedCount, o
   const hasLevelValues = code.season !== null && code.levels.length > 1;
   const singleValue = hasLevelValues ? undefined : code.baseValues[getDefaultLevel(code) ?? 'none'];
   const notes = listValueNotes(code, discipline);
+  const showsDisciplines = discipline === null && code.disciplines.length < DISCIPLINES.length;
 
   const card = (
     <Card style={styles.card}>
       <View style={layoutStyles.row}>
         <TypeTile type={code.type} />
         <View style={layoutStyles.fill}>
-          <Text variant="cardTitle">{code.code}</Text>
+          <View style={styles.titleRow}>
+            <Text variant="cardTitle">{code.code}</Text>
+            {showsDisciplines && (
+              <Text variant="caption" weight="medium" color="secondaryText">
+                {code.disciplines.map((name) => DISCIPLINE_LABELS[name]).join(' · ')}
+              </Text>
+            )}
+          </View>
           <Text variant="secondary">{code.description}</Text>
         </View>
         {singleValue !== undefined && (
@@ -91,6 +97,7 @@ export const CodeCard = memo(function CodeCard({ code, discipline, addedCount, o
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   indicator: {
     flexDirection: 'row',
     alignItems: 'center',

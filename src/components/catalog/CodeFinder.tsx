@@ -3,11 +3,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { VALUES_SEASON_NOTE } from '../../data/catalog';
-import { TYPE_LABELS } from '../../domain/catalog/labels';
 import type { CodeFilter, CodeSection } from '../../domain/catalog/searchCodes';
 import type { ElementCode, ElementType } from '../../domain/catalog/types';
 import type { Discipline } from '../../domain/program/types';
-import { formatCount } from '../../domain/text/formatCount';
 import { useCodeSearch } from '../../hooks/catalog/useCodeSearch';
 import { useWindowLayout } from '../../hooks/common/useWindowLayout';
 import { spacing } from '../../theme/tokens';
@@ -16,6 +14,7 @@ import { SearchField } from '../common/SearchField';
 import { Text } from '../common/Text';
 import { AddedCodesBar } from './AddedCodesBar';
 import { CodeCard } from './CodeCard';
+import { CodeSectionHeading } from './CodeSectionHeading';
 import { DisciplineFilter } from './DisciplineFilter';
 import { NoCodesFound } from './NoCodesFound';
 import { TypeChips } from './TypeChips';
@@ -60,13 +59,7 @@ export function CodeFinder({ discipline, type, onPick, onDone }: CodeFinderProps
   }
 
   function renderRow({ item }: { item: ResultRow }): ReactElement {
-    if ('codes' in item) {
-      return (
-        <Text variant="section" role="heading" style={styles.heading}>
-          {`${TYPE_LABELS[item.type]} · ${formatCount(item.codes.length, 'code')}`}
-        </Text>
-      );
-    }
+    if ('codes' in item) return <CodeSectionHeading section={item} />;
     const addedCount = addedCodes.filter((code) => code === item).length;
     return <CodeCard code={item} discipline={filter.discipline} addedCount={addedCount} onPick={onPick && pickCode} />;
   }
@@ -130,6 +123,5 @@ const styles = StyleSheet.create({
   inlineControls: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.xs },
   inlineSearch: { flex: 1, marginLeft: spacing.lg },
   results: { gap: spacing.sm, paddingTop: 0 },
-  heading: { marginTop: spacing.sm },
   seasonNote: { marginTop: spacing.sm, textAlign: 'center' },
 });

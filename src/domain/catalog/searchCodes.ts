@@ -26,6 +26,7 @@ interface SearchEntry {
 }
 
 const WORD_SEPARATOR = /[\s,()+\-\u2010-\u2015]+/;
+const PLURAL_ENDING = /^(.{4,})s$/;
 
 /** From the best match to the worst. */
 const RANKS = { exactCode: 0, codePrefix: 1, phrase: 2, allTerms: 3 } as const;
@@ -63,11 +64,13 @@ export function searchCodes(catalog: Catalog, { query, discipline, type }: CodeF
   const exactCodes = new Set(query.split('+').flatMap((word) => findSpellings(catalog, word).map(({ code }) => code)));
   const codePrefix = ` ${terms.join('')}`;
   const phrase = joinWithLeadingSpaces(terms);
+  const wordPrefixes = terms.map((term) => ` ${term.replace(PLURAL_ENDING, '$1')}`);
   const getRank = ({ code, codeKeys, words }: SearchEntry): number | null => {
     if (exactCodes.has(code)) return RANKS.exactCode;
     if (codeKeys.includes(codePrefix)) return RANKS.codePrefix;
     if (words.includes(phrase)) return RANKS.phrase;
-    return terms.every((term) => codeKeys.includes(term) || words.includes(` ${term}`)) ? RANKS.allTerms : null;
+    const hasAllTerms = terms.every((term, index) => codeKeys.includes(term) || words.includes(wordPrefixes[index]));
+    return hasAllTerms ? RANKS.allTerms : null;
   };
 
   const codesByRank = Object.values(RANKS).map((): ElementCode[] => []);

@@ -40,6 +40,7 @@ test.each([
   ['run', 'RFI-Pr'],
   ['OpMo', 'RFI-OpCSt'],
   ['Sl Ch', 'LFI-SlCh'],
+  ['axels', '2A'],
   ['quad toe', '4T'],
   ['synchronized', 'SyTwW+SyTwM'],
 ])('"%s" finds %s', (query, expectedCode) => {

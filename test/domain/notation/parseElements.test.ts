@@ -81,7 +81,7 @@ test.each([
   ['a name in place of a code', 'triple lutz', 'single', '“triple” is not a code. Did you mean 3Lz?'],
   ['a level after a space', 'FCSp 4 2A', 'single', '“4” is not a code. Did you mean FCSp4?'],
   ['a rotation count before a space', '3 Lz', 'single', '“Lz” is not a code. Did you mean 3Lz?'],
-  ['a call that the code lacks', 'CSp4V', 'single', '“CSp4V” is not a code. Did you mean CSp4?'],
+  ['a call that the code lacks', 'CSp4V', 'single', '“CSp4V” is not a code. Did you mean CSp4 or CSSp4V?'],
   ['an alias with a space', 'RFI-Sl Ch', 'couples_dance', '“RFI-Sl” is not a code. Did you mean RFI-SlCh?'],
   ['an Axel in dance', '2A LFO', 'couples_dance', '“2A” is not a code for Couples dance'],
   ['one partner’s half alone', 'SyTwW4', 'couples_dance', 'one part for each partner, like SyTwW4+SyTwM4'],
