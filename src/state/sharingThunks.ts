@@ -51,7 +51,7 @@ export function renderProgramSummary(program: Program, now: Date): string {
   return renderSummary(program, {
     catalog,
     palette: lightColors,
-    rulesLabel: program.scoringRules === 'isu' ? `ISU ${VALUES_SEASON}` : 'Simple rules',
+    rulesLabel: program.scoringRules === 'isu' ? `ISU ${VALUES_SEASON} rules` : 'Simple rules',
     season: VALUES_SEASON,
     printDate: toCalendarDate(now),
   });
