@@ -12,7 +12,7 @@ import { radii, spacing } from '../../theme/tokens';
 import { Text } from '../common/Text';
 import { LINE_PROPS } from './StrokeLines';
 
-const MAX_WIDTH = 230;
+const MAX_WIDTH = 220;
 
 const TITLES: Record<Partner, string> = {
   both: 'Trace your pattern',
@@ -23,16 +23,16 @@ const TITLES: Record<Partner, string> = {
 /** Invites the first stroke, and hides as soon as there is ink. */
 export function EmptyRinkHint({ inkPaths, rinkWidth }: { inkPaths: InkPaths; rinkWidth: number }): ReactElement {
   const { tailPath, releasedInks } = inkPaths;
-  const { colors } = useTheme();
+  const { colors, cardOutline } = useTheme();
   const partnerView = useAppSelector(selectPartnerView);
   const opacityStyle = useAnimatedStyle(() => ({
     opacity: tailPath.get() === '' && releasedInks.get().length === 0 ? 1 : 0,
   }));
-  const maxWidth = Math.min(MAX_WIDTH, rinkWidth - spacing.md);
+  const width = Math.min(MAX_WIDTH, rinkWidth - spacing.lg);
 
   return (
     <Animated.View style={[styles.container, opacityStyle]}>
-      <View style={[styles.hint, { maxWidth, backgroundColor: colors.rinkSurface }]}>
+      <View style={[styles.hint, cardOutline, { width, backgroundColor: colors.surface }]}>
         <Svg width={120} height={52}>
           <Path
             {...LINE_PROPS}
@@ -47,7 +47,7 @@ export function EmptyRinkHint({ inkPaths, rinkWidth }: { inkPaths: InkPaths; rin
           {TITLES[partnerView]}
         </Text>
         <Text variant="secondary" maxFontSizeMultiplier={1.3} style={styles.text}>
-          Draw with one finger. Zoom and move with two.
+          Draw with one finger.{'\n'}Zoom with two.
         </Text>
       </View>
     </Animated.View>

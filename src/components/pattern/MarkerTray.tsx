@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useTheme } from '../../context/ThemeContext';
 import { catalog } from '../../data/catalog';
 import { formatEntry } from '../../domain/notation/formatElement';
 import type { ProgramEntry } from '../../domain/program/entries';
+import { useWindowLayout } from '../../hooks/common/useWindowLayout';
+import type { TrayGestures } from '../../hooks/pattern/useTrayDrag';
 import { selectSelectedEntryId } from '../../state/editorSelectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { setPlacingEntryId } from '../../state/slices/patternToolsSlice';
@@ -40,25 +43,34 @@ function TrayChip({ entry }: { entry: ProgramEntry }): ReactElement {
 }
 
 /** The entries that have no marker yet. */
-export function MarkerTray({ entries }: { entries: ProgramEntry[] }): ReactElement {
+export function MarkerTray({ entries, createTrayGesture }: TrayGestures & { entries: ProgramEntry[] }): ReactElement {
+  const { isShort } = useWindowLayout();
+
   return (
     <FlatList
-      horizontal
+      horizontal={!isShort}
       showsHorizontalScrollIndicator={false}
       data={entries}
-      renderItem={({ item }) => <TrayChip entry={item} />}
+      renderItem={({ item }) => (
+        <GestureDetector gesture={createTrayGesture(item.id)} touchAction={isShort ? 'pan-y' : 'pan-x'}>
+          <View collapsable={false}>
+            <TrayChip entry={item} />
+          </View>
+        </GestureDetector>
+      )}
       ListHeaderComponent={
         <Text variant="section" maxFontSizeMultiplier={1.3}>
           To place
         </Text>
       }
-      contentContainerStyle={styles.tray}
+      contentContainerStyle={isShort ? styles.column : styles.row}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  tray: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  column: { alignItems: 'flex-start', paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  row: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
   target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',

@@ -3,9 +3,11 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { useTheme } from '../../context/ThemeContext';
-import type { Size } from '../../domain/pattern/geometry';
 import { useWindowLayout } from '../../hooks/common/useWindowLayout';
 import { useBackgroundPicker } from '../../hooks/pattern/useBackgroundPicker';
+import { useRinkViewport } from '../../hooks/pattern/useRinkViewport';
+import { useToolGesture } from '../../hooks/pattern/useToolGesture';
+import { useTrayDrag } from '../../hooks/pattern/useTrayDrag';
 import { selectProgram } from '../../state/editorSelectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { setPanel } from '../../state/slices/patternToolsSlice';
@@ -30,7 +32,10 @@ export function PatternPane({ renderOverlay }: RinkOverlayProps): ReactElement {
   const isBackgroundPanelOpen = useAppSelector((state) => state.patternTools.panel === 'background') && hasBackground;
   const storedOpacity = useAppSelector((state) => selectProgram(state).backgroundOpacity);
   const backgroundOpacity = useSharedValue(storedOpacity);
-  const [canvasSize, setCanvasSize] = useState<Size | null>(null);
+  const [canvasSize, setCanvasSize] = useState({ width: 0, height: 0 });
+  const viewport = useRinkViewport(canvasSize);
+  const { display, ...toolControls } = useToolGesture();
+  const { canvasRef, createTrayGesture } = useTrayDrag(viewport, toolControls);
 
   useEffect(() => backgroundOpacity.set(storedOpacity), [backgroundOpacity, storedOpacity]);
 
@@ -45,9 +50,15 @@ export function PatternPane({ renderOverlay }: RinkOverlayProps): ReactElement {
 
   return (
     <View style={[layoutStyles.fill, isShort && styles.sideBySide]}>
-      <View testID="rink-canvas" onLayout={handleCanvasLayout} style={styles.canvas}>
-        {canvasSize && (
-          <RinkCanvas size={canvasSize} backgroundOpacity={backgroundOpacity} renderOverlay={renderOverlay} />
+      <View ref={canvasRef} testID="rink-canvas" onLayout={handleCanvasLayout} style={styles.canvas}>
+        {canvasSize.width > 0 && (
+          <RinkCanvas
+            viewport={viewport}
+            toolControls={toolControls}
+            display={display}
+            backgroundOpacity={backgroundOpacity}
+            renderOverlay={renderOverlay}
+          />
         )}
         <IconButton
           icon={hasBackground ? 'image' : 'image-outline'}
@@ -67,7 +78,11 @@ export function PatternPane({ renderOverlay }: RinkOverlayProps): ReactElement {
       >
         <View style={[layoutStyles.column, isShort && styles.sideColumn]}>
           <View style={isShort ? [styles.sideOptions, { borderColor: colors.border }] : styles.bottomOptions}>
-            <ToolOptions backgroundOpacity={backgroundOpacity} onPickBackground={pickBackground} />
+            <ToolOptions
+              backgroundOpacity={backgroundOpacity}
+              onPickBackground={pickBackground}
+              createTrayGesture={createTrayGesture}
+            />
           </View>
           <PatternToolbar />
         </View>

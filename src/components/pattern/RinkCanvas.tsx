@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type DerivedValue, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import type { Size } from '../../domain/pattern/geometry';
 import { getRinkSize, type RinkProjection } from '../../domain/pattern/projection';
 import { getViewTransform } from '../../domain/pattern/viewport';
 import { useCanvasGesture } from '../../hooks/pattern/useCanvasGesture';
 import { useLiveInk } from '../../hooks/pattern/useLiveInk';
-import { useRinkViewport } from '../../hooks/pattern/useRinkViewport';
-import { useToolGesture } from '../../hooks/pattern/useToolGesture';
+import type { RinkViewport } from '../../hooks/pattern/useRinkViewport';
+import type { ToolControls, ToolDisplay } from '../../hooks/pattern/useToolGesture';
 import { selectProgram } from '../../state/editorSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { selectPlacedEntries, selectVisibleStrokes } from '../../state/patternSelectors';
@@ -31,7 +30,9 @@ export interface RinkOverlayProps {
 }
 
 interface RinkCanvasProps extends RinkOverlayProps {
-  size: Size;
+  viewport: RinkViewport;
+  toolControls: ToolControls;
+  display: ToolDisplay | null;
   backgroundOpacity: SharedValue<number>;
 }
 
@@ -40,11 +41,10 @@ function selectIsRinkEmpty(state: RootState): boolean {
   return itemCount === 0 && selectProgram(state).backgroundPath === null;
 }
 
-export function RinkCanvas({ size, backgroundOpacity, renderOverlay }: RinkCanvasProps): ReactElement {
-  const viewport = useRinkViewport(size);
+export function RinkCanvas(props: RinkCanvasProps): ReactElement {
+  const { viewport, toolControls, display, backgroundOpacity, renderOverlay } = props;
   const { fit, projection, liveProjection, isZoomed, refit } = viewport;
   const { inkPaths, ...inkControls } = useLiveInk(liveProjection);
-  const { display, ...toolControls } = useToolGesture();
   const gesture = useCanvasGesture(viewport, inkControls, toolControls);
   const isEmpty = useAppSelector(selectIsRinkEmpty);
 

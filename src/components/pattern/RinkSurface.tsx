@@ -11,6 +11,9 @@ import { useImageSize } from '../../hooks/pattern/useImageSize';
 import { selectProgram } from '../../state/editorSelectors';
 import { useAppSelector } from '../../state/hooks';
 
+/** A picture is decoded at the size of its view, so the view is laid out larger and scaled down to stay sharp zoomed. */
+const OVERSAMPLING = 3;
+
 interface RinkSurfaceProps {
   fit: RinkProjection;
   backgroundOpacity: SharedValue<number>;
@@ -30,13 +33,16 @@ function BackgroundPicture({ uri, fit, backgroundOpacity }: RinkSurfaceProps & {
   const { width, height } = getRinkSize(fit);
   const frameStyle = createCenteredStyle(
     { x: width / 2, y: height / 2 },
-    getRinkSize({ scale: fit.scale, isRotated: isPortrait }),
+    getRinkSize({ scale: fit.scale * OVERSAMPLING, isRotated: isPortrait }),
   );
   const rotate = `${90 * (Number(fit.isRotated) - Number(isPortrait))}deg`;
 
   return (
-    <Animated.View style={[frameStyle, { transform: [{ rotate }] }, opacityStyle]}>
-      <Image testID="rink-background" source={{ uri }} resizeMode="contain" resizeMethod="scale" style={styles.image} />
+    <Animated.View
+      testID="rink-background"
+      style={[frameStyle, { transform: [{ rotate }, { scale: 1 / OVERSAMPLING }] }, opacityStyle]}
+    >
+      <Image source={{ uri }} resizeMode="contain" style={styles.image} />
     </Animated.View>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PARTNER_LABELS } from '../../domain/program/labels';
 import { PARTNERS } from '../../domain/program/types';
+import type { TrayGestures } from '../../hooks/pattern/useTrayDrag';
 import { selectPartnerView, selectProgram } from '../../state/editorSelectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectPlacingEntry, selectSelectedPlacedEntry, selectUnplacedEntries } from '../../state/patternSelectors';
@@ -24,7 +25,10 @@ const ERASE_OPTIONS = [
 ] as const;
 
 /** The one set of options that fits the open panel, the active tool or the markers. */
-export function ToolOptions(backgroundControls: BackgroundControls): ReactElement {
+export function ToolOptions({
+  createTrayGesture,
+  ...backgroundControls
+}: BackgroundControls & TrayGestures): ReactElement {
   const dispatch = useAppDispatch();
   const { tool, panel, eraseMode } = useAppSelector((state) => state.patternTools);
   const partnerView = useAppSelector(selectPartnerView);
@@ -59,7 +63,7 @@ export function ToolOptions(backgroundControls: BackgroundControls): ReactElemen
   }
   if (tool === 'colour') return <SwatchPicker />;
   if (activeEntry) return <MarkerBar entry={activeEntry} />;
-  if (unplacedEntries.length > 0) return <MarkerTray entries={unplacedEntries} />;
+  if (unplacedEntries.length > 0) return <MarkerTray entries={unplacedEntries} createTrayGesture={createTrayGesture} />;
   if (tool === 'draw') return <SwatchPicker />;
   return (
     <Text variant="secondary" maxFontSizeMultiplier={1.3} style={[styles.inset, styles.hint]}>

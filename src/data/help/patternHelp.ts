@@ -36,7 +36,7 @@ export const PATTERN_HELP: HelpTopic = {
     {
       icon: 'file-tray-outline',
       title: 'To place',
-      text: 'With Draw or Nudge, elements that have no marker wait in the tray. Tap one, then tap the rink, or tap the sparkles to have it placed for you.',
+      text: 'With Draw or Nudge, elements that have no marker wait in the tray. Drag one onto the rink, or tap it and then tap the rink.',
     },
     {
       icon: 'location-outline',

@@ -83,9 +83,7 @@ function listCornerPoints(projection: RinkProjection, { minX, minY, maxX, maxY }
 
 function coversStroke(strokes: Stroke[], rinkBounds: Bounds): boolean {
   let isCovering = false;
-  visitNearbySegments(strokes, rinkBounds, ({ points }, index) => {
-    isCovering ||= intersectsBounds(getBounds([points[index], points[index + 1]]), rinkBounds);
-  });
+  visitNearbySegments(strokes, rinkBounds, () => (isCovering = true));
   return isCovering;
 }
 

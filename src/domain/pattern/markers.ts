@@ -2,7 +2,7 @@ import { isVisibleInView } from '../program/disciplines';
 import { type ProgramEntry, updateElements } from '../program/entries';
 import type { Marker, Partner, Point, Program, Stroke } from '../program/types';
 import { interpolatePolyline } from './geometry';
-import { createStoredPoint } from './rink';
+import { clampToRink, createStoredPoint } from './rink';
 import { getDistanceAtLocation, listVisibleStrokes, type SkatingPath } from './skatingPath';
 import { findNearestLocation, type StrokeLocation } from './strokeSearch';
 
@@ -75,13 +75,12 @@ export function snapMarker(
   point: Point,
   radiusMeters: number,
 ): Marker {
-  const storedPoint = createStoredPoint(point);
   const location = findNearestLocation(
     listVisibleStrokes(strokes, getMarkerPartner(entry, partnerView)),
-    storedPoint,
+    clampToRink(point),
     isSharedInPartnerView(entry, partnerView) ? undefined : radiusMeters,
   );
-  return location ? createStrokeMarker(location) : { kind: 'free', point: storedPoint };
+  return location ? createStrokeMarker(location) : { kind: 'free', point: createStoredPoint(point) };
 }
 
 /** A null `marker` returns the entry to the tray. */

@@ -4,19 +4,23 @@ import { findFractionalIndex, getDistance, interpolatePolyline, interpolateVecto
 const CUSP_ARM_LENGTH = 7;
 const RESAMPLING_SPACING = 2;
 const BLUR_SIGMA = 5.5;
+const MAX_SAMPLE_SHIFT = 1.5;
 
 /** A turn of more than 100 degrees between two arms is a cusp. */
 const CUSP_MAX_COSINE = Math.cos((100 * Math.PI) / 180);
 const CORNER_CUTTING_PASS_COUNT = 2;
-const BLUR_RADIUS = Math.ceil((2.5 * BLUR_SIGMA) / RESAMPLING_SPACING);
 
-const BLUR_KERNEL = (() => {
-  const weights = Array.from({ length: 2 * BLUR_RADIUS + 1 }, (_, index) =>
-    Math.exp(-((((index - BLUR_RADIUS) * RESAMPLING_SPACING) / BLUR_SIGMA) ** 2) / 2),
+function createGaussianKernel(sigma: number): number[] {
+  const radius = Math.ceil(2.5 * sigma);
+  const weights = Array.from({ length: 2 * radius + 1 }, (_, index) =>
+    Math.exp(-(((index - radius) / sigma) ** 2) / 2),
   );
   const totalWeight = weights.reduce((sum, weight) => sum + weight);
   return weights.map((weight) => weight / totalWeight);
-})();
+}
+
+const SAMPLE_KERNEL = createGaussianKernel(1.2);
+const CURVE_KERNEL = createGaussianKernel(BLUR_SIGMA / RESAMPLING_SPACING);
 
 function findArmEnd(samples: Vector[], index: number, step: 1 | -1): Vector | undefined {
   let endIndex = index + step;
@@ -71,36 +75,45 @@ function resampleEvenly(vertices: Vector[]): Vector[] {
   );
 }
 
-/** A Gaussian blur. Point reflection beyond each end keeps the end and its direction. */
-function blurValues(values: number[]): number[] {
+/** Point reflection beyond each end keeps the end and its direction. */
+function blurValues(values: number[], kernel: number[]): number[] {
   const lastIndex = values.length - 1;
   const getExtendedValue = (index: number): number => {
     if (index < 0) return 2 * values[0] - getExtendedValue(-index);
     return index > lastIndex ? 2 * values[lastIndex] - getExtendedValue(2 * lastIndex - index) : values[index];
   };
-  const paddedValues = Array.from({ length: values.length + 2 * BLUR_RADIUS }, (_, index) =>
-    getExtendedValue(index - BLUR_RADIUS),
+  const radius = (kernel.length - 1) / 2;
+  const paddedValues = Array.from({ length: values.length + 2 * radius }, (_, index) =>
+    getExtendedValue(index - radius),
   );
   return values.map((_, index) => {
     let sum = 0;
-    for (let tap = 0; tap < BLUR_KERNEL.length; tap += 1) sum += BLUR_KERNEL[tap] * paddedValues[index + tap];
+    for (let tap = 0; tap < kernel.length; tap += 1) sum += kernel[tap] * paddedValues[index + tap];
     return sum;
   });
 }
 
-/** Adds the blurred residual back to the blur, which restores the size of small loops but not the jitter. */
-function removeJitter(values: number[]): number[] {
-  const blurredValues = blurValues(values);
-  const residuals = blurValues(values.map((value, index) => value - blurredValues[index]));
-  return blurredValues.map((value, index) => value + residuals[index]);
+/** Blurs `vertices` and adds the blurred residual back, which restores the size of small loops but not the jitter. */
+function removeJitter(vertices: Vector[], kernel: number[]): Vector[] {
+  const [xValues, yValues] = [vertices.map(({ x }) => x), vertices.map(({ y }) => y)].map((values) => {
+    const blurredValues = blurValues(values, kernel);
+    const residuals = values.map((value, index) => value - blurredValues[index]);
+    return blurValues(residuals, kernel).map((residual, index) => blurredValues[index] + residual);
+  });
+  return xValues.map((x, index) => ({ x, y: yValues[index] }));
+}
+
+/** Filters from sample to sample, which catches the jitter of a fast finger. The limit protects sparse samples. */
+function removeSampleJitter(samples: Vector[]): Vector[] {
+  return removeJitter(samples, SAMPLE_KERNEL).map((filtered, index) =>
+    interpolateVector(samples[index], filtered, Math.min(1, MAX_SAMPLE_SHIFT / getDistance(samples[index], filtered))),
+  );
 }
 
 function smoothSection(samples: Vector[]): Vector[] {
-  let curve = samples;
+  let curve = removeSampleJitter(samples);
   for (let pass = 0; pass < CORNER_CUTTING_PASS_COUNT; pass += 1) curve = cutCorners(curve);
-  const vertices = resampleEvenly(curve);
-  const yValues = removeJitter(vertices.map(({ y }) => y));
-  return removeJitter(vertices.map(({ x }) => x)).map((x, index) => ({ x, y: yValues[index] }));
+  return removeJitter(resampleEvenly(curve), CURVE_KERNEL);
 }
 
 /** Returns a smooth, evenly spaced polyline through two or more touch `samples` that keeps their ends and cusps. */

@@ -34,7 +34,16 @@ export function getSearchBounds(points: Point[], marginMeters: number): Bounds {
   return { minX: minX - marginX, minY: minY - marginY, maxX: maxX + marginX, maxY: maxY + marginY };
 }
 
-/** Visits each segment that may meet `bounds`, in order. Segment `index` joins points `index` and `index + 1`. */
+function intersectsSegmentBounds(start: Point, end: Point, bounds: Bounds): boolean {
+  return (
+    (start.x >= bounds.minX || end.x >= bounds.minX) &&
+    (start.x <= bounds.maxX || end.x <= bounds.maxX) &&
+    (start.y >= bounds.minY || end.y >= bounds.minY) &&
+    (start.y <= bounds.maxY || end.y <= bounds.maxY)
+  );
+}
+
+/** Visits each segment whose box meets `bounds`, in order. Segment `index` joins points `index` and `index + 1`. */
 export function visitNearbySegments(
   strokes: Stroke[],
   bounds: Bounds,
@@ -46,7 +55,10 @@ export function visitNearbySegments(
     for (let chunkIndex = 0; chunkIndex < chunkBounds.length; chunkIndex += 1) {
       if (!intersectsBounds(chunkBounds[chunkIndex], bounds)) continue;
       const endIndex = Math.min((chunkIndex + 1) * SEGMENTS_PER_CHUNK, stroke.points.length - 1);
-      for (let index = chunkIndex * SEGMENTS_PER_CHUNK; index < endIndex; index += 1) visitSegment(stroke, index);
+      for (let index = chunkIndex * SEGMENTS_PER_CHUNK; index < endIndex; index += 1) {
+        if (intersectsSegmentBounds(stroke.points[index], stroke.points[index + 1], bounds))
+          visitSegment(stroke, index);
+      }
     }
   }
 }

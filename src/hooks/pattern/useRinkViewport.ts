@@ -16,6 +16,7 @@ const MAX_ZOOM_DRIFT = 0.12;
 const MAX_PAN_DRIFT = 32;
 
 export interface RinkViewport {
+  size: Size;
   /** Shows the whole rink. */
   fit: RinkProjection;
   /** What React draws. It equals `liveProjection` except during a pinch. */
@@ -71,5 +72,5 @@ export function useRinkViewport(size: Size): RinkViewport {
     setViewport(FITTED_VIEWPORT);
   }
 
-  return { fit, projection, liveProjection, isZoomed: viewport.zoom > 1, updatePinch, endPinch, refit };
+  return { size, fit, projection, liveProjection, isZoomed: viewport.zoom > 1, updatePinch, endPinch, refit };
 }

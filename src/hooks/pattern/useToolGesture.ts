@@ -8,7 +8,7 @@ import { selectProgram, selectSelectedEntryId } from '../../state/editorSelector
 import type { ProgramEdit } from '../../state/editorThunks';
 import { useAppStore } from '../../state/hooks';
 import { createToolGesture, type TouchStart } from '../../state/patternGestures';
-import { selectPlacingEntry } from '../../state/patternSelectors';
+import { selectUnplacedEntries } from '../../state/patternSelectors';
 import { setSelectedElementId } from '../../state/slices/editorSlice';
 import { setPlacingEntryId } from '../../state/slices/patternToolsSlice';
 import type { AppStore } from '../../state/store';
@@ -43,8 +43,13 @@ function createToolControls(
     // Another finger can press Undo during the touch, and the gesture describes the program that it started on.
     if (selectProgram(state) !== program) return;
     editProgram(gesture.apply);
-    if (selectPlacingEntry(state)) store.dispatch(setPlacingEntryId(null));
-    else if (isTap) store.dispatch(setSelectedElementId(entryId === selectSelectedEntryId(state) ? null : entryId));
+    if (selectUnplacedEntries(state).some(({ id }) => id === entryId)) {
+      // With no selection, the tray returns for the next entry.
+      store.dispatch(setPlacingEntryId(null));
+      store.dispatch(setSelectedElementId(null));
+    } else if (isTap) {
+      store.dispatch(setSelectedElementId(entryId === selectSelectedEntryId(state) ? null : entryId));
+    }
   }
 
   return {

@@ -9,7 +9,7 @@ import type { ToolGesture, ToolPreview, ToolScene } from './toolGesture';
 // Sizes in screen points.
 export const ERASER_RADIUS = 14;
 /** A shorter remnant would look like a speck, so it is erased too. */
-const MIN_PIECE_LENGTH = 4;
+const MIN_PIECE_LENGTH = 12;
 
 export type EraseMode = 'whole' | 'part';
 

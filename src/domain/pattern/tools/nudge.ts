@@ -22,13 +22,13 @@ import type { ToolGesture, ToolPreview, ToolScene } from './toolGesture';
 
 // Sizes in screen points.
 export const NUDGE_RADIUS = 40;
-const MIN_FALLOFF_LENGTH = 60;
+const MIN_FALLOFF_LENGTH = 70;
 const MAX_FALLOFF_LENGTH = 400;
 const MAX_VERTEX_SPACING = 4;
 const MIN_DRAG_LENGTH = 1;
 
 /** The falloff grows with the drag. Above 1.875, the weight's steepest slope, a drag along the line cannot fold it. */
-const FALLOFF_PER_DRAG_LENGTH = 2;
+const FALLOFF_PER_DRAG_LENGTH = 2.6;
 
 interface Vertex {
   point: Point;
