@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { HelpSheet } from '../components/common/HelpSheet';
 import { IconButton } from '../components/common/IconButton';
@@ -29,29 +29,23 @@ export function MetronomeScreen(): ReactElement {
     [selectPreset],
   );
 
-  const content = (
-    <>
-      <MetronomeCard rhythm={rhythm} presetName={presetName} controls={controls} layout={layout} />
-      <DancePresetCard
-        selectedName={presetName}
-        isScrollable={layout.isCardPinned}
-        onSelect={selectPresetAndShowDial}
-      />
-    </>
-  );
-
   return (
     <TabScreen
       title="Metronome"
       actions={<IconButton icon="help-circle-outline" label="Metronome help" onPress={() => setIsHelpVisible(true)} />}
     >
-      {layout.isCardPinned ? (
-        <View style={[layoutStyles.content, layoutStyles.fill, styles.stack]}>{content}</View>
-      ) : (
-        <ScrollView ref={pageRef} contentContainerStyle={[layoutStyles.content, styles.stack]}>
-          {content}
-        </ScrollView>
-      )}
+      <ScrollView
+        ref={pageRef}
+        scrollEnabled={!layout.isCardPinned}
+        contentContainerStyle={[layoutStyles.content, styles.stack, layout.isCardPinned && layoutStyles.fill]}
+      >
+        <MetronomeCard rhythm={rhythm} presetName={presetName} controls={controls} layout={layout} />
+        <DancePresetCard
+          selectedName={presetName}
+          isScrollable={layout.isCardPinned}
+          onSelect={selectPresetAndShowDial}
+        />
+      </ScrollView>
       <HelpSheet topic={isHelpVisible ? METRONOME_HELP : null} onClose={() => setIsHelpVisible(false)} />
     </TabScreen>
   );

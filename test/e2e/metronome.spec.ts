@@ -1,5 +1,5 @@
 import { expect, openPreview, tap, test } from '../browser/preview';
-import { createTouchscreen } from '../browser/touch';
+import { createTouchscreen, interpolateLine } from '../browser/touch';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
@@ -22,6 +22,17 @@ test('dragging round the dial past its end stops at 250 without scrolling the pa
 
   await expect(dial).toHaveAttribute('aria-valuenow', '250');
   expect(await dial.boundingBox()).toEqual(bounds);
+});
+
+test('on a tall phone the dances scroll under the dial', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  const firstDance = page.getByRole('button', { name: /^American Waltz/ });
+  await expect(firstDance).toBeInViewport({ ratio: 1 });
+
+  await (await createTouchscreen(page)).drag(interpolateLine({ x: 195, y: 750 }, { x: 195, y: 450 }));
+
+  await expect(firstDance).not.toBeInViewport();
+  await expect(page.getByRole('slider', { name: 'Tempo' })).toBeInViewport({ ratio: 1 });
 });
 
 test('the browser plays the click track, and follows a change of dance', async ({ page }) => {

@@ -136,6 +136,16 @@ test('rotation leaves it playing', async () => {
   expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
 });
 
+test('rotation keeps a half-typed tempo', async () => {
+  await renderMetronome();
+  await press('Type a tempo');
+  typeText('Beats per minute', '13');
+
+  setWindowSize({ width: 844, height: 390 });
+
+  expect(screen.getByLabelText('Beats per minute')).toHaveDisplayValue('13');
+});
+
 test('another tab can stop it', async () => {
   const { audioPlayer } = await renderPlayingMetronome();
   await press('Programs', 'tab');

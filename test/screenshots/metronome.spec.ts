@@ -21,6 +21,7 @@ test('metronome', async ({ page }) => {
   await captureScreen(page, 'metronome-playing');
 
   await tap(page, 'Type a tempo');
+  await expect(page.getByRole('textbox', { name: 'Beats per minute' })).toBeFocused();
   await page.getByRole('textbox', { name: 'Beats per minute' }).fill('fast');
   await tap(page, 'Set tempo');
   await captureScreen(page, 'metronome-tempo-error');

@@ -59,7 +59,13 @@ export const DancePresetCard = memo(function DancePresetCard(props: DancePresetC
         <IconButton icon="search-outline" label="Find a dance" color="primary" onPress={() => setIsSearching(true)} />
       </View>
       <Card isFlush style={isScrollable && layoutStyles.fill}>
-        {isScrollable ? <ScrollView ref={scrollRef}>{rows}</ScrollView> : rows}
+        {isScrollable ? (
+          <ScrollView ref={scrollRef} nestedScrollEnabled>
+            {rows}
+          </ScrollView>
+        ) : (
+          rows
+        )}
       </Card>
       <DancePresetSheet
         isVisible={isSearching}

@@ -1,17 +1,15 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { FlatList, StyleSheet, type TextInput } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { dancePresets } from '../../data/dancePresets';
 import { type DancePreset, searchDancePresets } from '../../domain/metronome/dancePreset';
-import { MOTION_DURATION_MS, spacing } from '../../theme/tokens';
+import { useSheetAutoFocus } from '../../hooks/metronome/useSheetAutoFocus';
+import { spacing } from '../../theme/tokens';
 import { EmptyState } from '../common/EmptyState';
 import { Illustration } from '../common/Illustration';
 import { SearchField } from '../common/SearchField';
 import { Sheet, type SheetVisibility } from '../common/Sheet';
 import { DancePresetRow } from './DancePresetRow';
-
-/** Covers the sheet's first layout and its slide. */
-const FOCUS_DELAY_MS = 2 * MOTION_DURATION_MS;
 
 interface DancePresetSearchProps {
   selectedName?: string;
@@ -20,15 +18,9 @@ interface DancePresetSearchProps {
   onSelect(preset: DancePreset): void;
 }
 
-function DancePresetSearch({ selectedName, autoFocus, onSelect }: DancePresetSearchProps): ReactElement {
+function DancePresetSearch({ selectedName, autoFocus = false, onSelect }: DancePresetSearchProps): ReactElement {
   const [query, setQuery] = useState('');
-  const inputRef = useRef<TextInput>(null);
-
-  useEffect(() => {
-    if (!autoFocus) return;
-    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [autoFocus]);
+  const inputRef = useSheetAutoFocus(autoFocus);
 
   return (
     <>

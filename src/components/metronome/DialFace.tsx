@@ -12,10 +12,11 @@ export const THUMB_SIZE = 30;
 const ARC_WIDTH = 13;
 const TICK_INSET = 14;
 const TICK_INTERVAL_BPM = 5;
+/** The two ticks at each end are omitted, which leaves room for a dance's name. */
 const TICK_TEMPOS_BPM = Array.from(
   { length: (MAX_TEMPO_BPM - MIN_TEMPO_BPM) / TICK_INTERVAL_BPM + 1 },
   (_, index) => MIN_TEMPO_BPM + index * TICK_INTERVAL_BPM,
-);
+).slice(2, -2);
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { parseTempo } from '../../domain/metronome/parseTempo';
 import { type LimitedTempo, MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../domain/metronome/tempo';
 import { RefusalError } from '../../domain/RefusalError';
+import { useSheetAutoFocus } from '../../hooks/metronome/useSheetAutoFocus';
 import { Button } from '../common/Button';
 import { Sheet, type SheetVisibility } from '../common/Sheet';
 import { TextField } from '../common/TextField';
@@ -15,6 +16,7 @@ interface TempoFormProps {
 function TempoForm({ tempoBpm, onSubmit }: TempoFormProps): ReactElement {
   const [text, setText] = useState(String(tempoBpm));
   const [errorMessage, setErrorMessage] = useState<string>();
+  const inputRef = useSheetAutoFocus(true);
 
   function submitTempo(): void {
     try {
@@ -42,7 +44,7 @@ function TempoForm({ tempoBpm, onSubmit }: TempoFormProps): ReactElement {
         submitBehavior="submit"
         inputMode="numeric"
         returnKeyType="done"
-        autoFocus
+        ref={inputRef}
         selectTextOnFocus
       />
       <Button label="Set tempo" onPress={submitTempo} />
