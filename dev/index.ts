@@ -4,7 +4,7 @@ import { createElement } from 'react';
 
 import { App } from '../App';
 import { insertSampleData } from './sampleData/insertSampleData';
-import { disableScrollOnFocus } from './standIns/previewFocus';
+import { lockHiddenOverflow } from './standIns/previewOverflow';
 import { createPreviewServices } from './standIns/previewServices';
 
 /** `?data=empty` and `?data=sample` replace the stored data. Without the parameter, the preview keeps it. */
@@ -14,7 +14,7 @@ async function startPreview(): Promise<void> {
   const services = await createPreviewServices();
   if (dataSet === 'sample') await insertSampleData(services);
   history.replaceState(null, '', location.pathname);
-  disableScrollOnFocus();
+  lockHiddenOverflow();
   registerRootComponent(() => createElement(App, { services }));
 }
 

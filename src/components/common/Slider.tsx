@@ -64,7 +64,7 @@ export function Slider(props: SliderProps): ReactElement {
     <GestureDetector gesture={pan}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { dancePresets } from '../../data/dancePresets';
 import { type DancePreset, searchDancePresets } from '../../domain/metronome/dancePreset';
-import { useSheetAutoFocus } from '../../hooks/metronome/useSheetAutoFocus';
+import { useSheetAutoFocus } from '../../hooks/common/useSheetAutoFocus';
 import { spacing } from '../../theme/tokens';
 import { EmptyState } from '../common/EmptyState';
 import { Illustration } from '../common/Illustration';

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { parseTempo } from '../../domain/metronome/parseTempo';
 import { type LimitedTempo, MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../domain/metronome/tempo';
 import { RefusalError } from '../../domain/RefusalError';
-import { useSheetAutoFocus } from '../../hooks/metronome/useSheetAutoFocus';
+import { useSheetAutoFocus } from '../../hooks/common/useSheetAutoFocus';
 import { Button } from '../common/Button';
 import { Sheet, type SheetVisibility } from '../common/Sheet';
 import { TextField } from '../common/TextField';

@@ -6,7 +6,7 @@ import { MOTION_DURATION_MS } from '../../theme/tokens';
 /** Covers a sheet's first layout and its slide. */
 const FOCUS_DELAY_MS = 2 * MOTION_DURATION_MS;
 
-/** Returns a ref for an input in a `Sheet`, and focuses it once the sheet is on screen. */
+/** Returns a ref for an input in a `Sheet`, and focuses it once the sheet is open, so the keyboard does not resize it mid-slide. */
 export function useSheetAutoFocus(isEnabled: boolean): RefObject<TextInput | null> {
   const inputRef = useRef<TextInput>(null);
   useEffect(() => {
