@@ -1,5 +1,5 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { Banner } from '../components/common/Banner';
@@ -18,8 +18,7 @@ import { RinkField } from '../components/log/RinkField';
 import { SessionDiscardGuard } from '../components/log/SessionDiscardGuard';
 import { SessionTimeFields } from '../components/log/SessionTimeFields';
 import { SessionTypeField } from '../components/log/SessionTypeField';
-import { useServices } from '../context/ServicesContext';
-import { useMessages } from '../hooks/common/useMessages';
+import { useWriteAndClose } from '../hooks/blades/useWriteAndClose';
 import { useSessionForm } from '../hooks/log/useSessionForm';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { removeSession, saveSession } from '../state/logSessionThunks';
@@ -27,29 +26,14 @@ import { removeSession, saveSession } from '../state/logSessionThunks';
 export function SessionFormScreen({ route }: StaticScreenProps<{ sessionId?: string }>): ReactElement {
   const { sessionId } = route.params;
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
-  const { createId } = useServices();
-  const { tryAction, showMessage } = useMessages();
+  const { isWritten, writeAndClose } = useWriteAndClose();
   const currencySymbol = useAppSelector((state) => state.settings.currencySymbol);
   const { form, baselineValues, bladeSets, isRecovered, selectSessionType, enterText } = useSessionForm(sessionId);
-  // With one id for the life of the form, a double tap on Save stores one session.
-  const [storedId] = useState(() => sessionId ?? createId());
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const [isFinished, setIsFinished] = useState(false);
   const { control } = form;
 
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
-
-  function finishWith(write: () => void, message: string): void {
-    if (isFinished || !tryAction(write)) return;
-    showMessage(message);
-    setIsFinished(true);
-  }
-
   const submitSession = form.handleSubmit((details) =>
-    finishWith(() => dispatch(saveSession(storedId, details)), 'Session saved'),
+    writeAndClose(() => dispatch(saveSession(details, sessionId)), 'Session saved'),
   );
 
   return (
@@ -99,8 +83,8 @@ export function SessionFormScreen({ route }: StaticScreenProps<{ sessionId?: str
         <FormTextField control={control} name="note" label="Note" placeholder="How did it go?" multiline />
       </Card>
       <ActivityFields form={form} />
-      {!isFinished && <SessionDiscardGuard control={control} baselineValues={baselineValues} />}
-      {isConfirmingDeletion && (
+      {!isWritten && <SessionDiscardGuard control={control} baselineValues={baselineValues} />}
+      {sessionId !== undefined && isConfirmingDeletion && (
         <ConfirmDialog
           title="Delete this session?"
           message="Its time, cost and activities will leave your log. This cannot be undone."
@@ -109,7 +93,7 @@ export function SessionFormScreen({ route }: StaticScreenProps<{ sessionId?: str
           onCancel={() => setIsConfirmingDeletion(false)}
           onConfirm={() => {
             setIsConfirmingDeletion(false);
-            finishWith(() => dispatch(removeSession(storedId)), 'Session deleted');
+            writeAndClose(() => dispatch(removeSession(sessionId)), 'Session deleted');
           }}
         />
       )}

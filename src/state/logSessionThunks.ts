@@ -11,16 +11,13 @@ import {
 import { invalidateLog } from './slices/revisionsSlice';
 import type { AppThunk } from './store';
 
-/** Creates the session `sessionId`, or replaces it and keeps its position in the recording order. */
-export function saveSession(sessionId: string, details: SessionDetails): AppThunk {
+/** Adds a session, or replaces the one with `sessionId` and keeps its position in the recording order. */
+export function saveSession(details: SessionDetails, sessionId?: string): AppThunk {
   return (dispatch, _getState, { database, services }) => {
-    const recordIndex = readSession(database, sessionId)?.recordIndex ?? readNextRecordIndex(database);
+    const id = sessionId ?? services.createId();
+    const recordIndex = readSession(database, id)?.recordIndex ?? readNextRecordIndex(database);
     const activities = details.activities.map((activity) => ({ ...activity, id: services.createId() }));
-    writeSession(
-      database,
-      { ...details, id: sessionId, recordIndex, activities },
-      services.clock.getNow().toISOString(),
-    );
+    writeSession(database, { ...details, id, recordIndex, activities }, services.clock.getNow().toISOString());
     dispatch(invalidateLog());
   };
 }

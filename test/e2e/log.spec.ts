@@ -1,6 +1,7 @@
 import { expect, openPreview, tap, test } from '../browser/preview';
 
 test('scrolls a refused field into view on saving', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
   await openPreview(page, 'sample');
   await tap(page, /^Log/, 'tab');
   await tap(page, 'Log session');

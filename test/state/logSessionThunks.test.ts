@@ -21,40 +21,40 @@ beforeEach(async () => {
 });
 
 test('stores activities in the order that they were entered', () => {
-  store.dispatch(saveSession('session', details));
+  store.dispatch(saveSession(details, 'session'));
 
   expect(readSession(database, 'session').activities.map((activity) => activity.note)).toEqual(['Spins', 'Jumps']);
 });
 
 test('marks the types of a saved session as used', () => {
-  store.dispatch(saveSession('session', details));
+  store.dispatch(saveSession(details, 'session'));
 
   const types = [...listTypes(database, 'session'), ...listTypes(database, 'activity')];
   expect(types.filter((type) => type.lastUsedAt !== null).map((type) => type.name)).toEqual(['Club', 'Jumps', 'Spins']);
 });
 
 test('keeps the recording order when a session is edited', () => {
-  store.dispatch(saveSession('first', details));
-  store.dispatch(saveSession('second', details));
+  store.dispatch(saveSession(details, 'first'));
+  store.dispatch(saveSession(details, 'second'));
 
-  store.dispatch(saveSession('first', { ...details, note: 'Edited' }));
+  store.dispatch(saveSession({ ...details, note: 'Edited' }, 'first'));
 
   expect(readAllSessions(database).map((session) => session.id)).toEqual(['first', 'second']);
 });
 
 test('leaves the stored session intact when an edit fails part-way', () => {
-  store.dispatch(saveSession('session', details));
+  store.dispatch(saveSession(details, 'session'));
   const storedSession = readSession(database, 'session');
   services.connection.onStatement = (source) => {
     if (source.startsWith('insert into "activities"')) throw new Error('disk full');
   };
 
-  expect(() => store.dispatch(saveSession('session', { ...details, note: 'Edited' }))).toThrow();
+  expect(() => store.dispatch(saveSession({ ...details, note: 'Edited' }, 'session'))).toThrow();
   expect(readSession(database, 'session')).toEqual(storedSession);
 });
 
 test('deletes the activities of a deleted session', () => {
-  store.dispatch(saveSession('session', details));
+  store.dispatch(saveSession(details, 'session'));
 
   store.dispatch(removeSession('session'));
 

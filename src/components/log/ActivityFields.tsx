@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_ACTIVITY_COUNT } from '../../domain/log/limits';
 import { useLogTypes } from '../../hooks/log/useLogTypes';
@@ -13,8 +13,8 @@ import { IconButton } from '../common/IconButton';
 import { layoutStyles } from '../common/layoutStyles';
 import { Section } from '../common/Section';
 import { SelectField } from '../common/SelectField';
-import { Text } from '../common/Text';
 import { formStyles } from './formStyles';
+import { MinutesField } from './MinutesField';
 import { TypePicker } from './TypePicker';
 
 /** The session's activities, each with its type, minutes and note. */
@@ -25,11 +25,6 @@ export function ActivityFields({ form }: { form: SessionFormMethods }): ReactEle
   const types = useLogTypes('activity');
   /** The activity whose type is being picked. An index past the last one adds an activity. */
   const [pickerIndex, setPickerIndex] = useState<number | null>(null);
-
-  function openPicker(index: number): void {
-    Keyboard.dismiss();
-    setPickerIndex(index);
-  }
 
   function selectType(activityTypeId: string): void {
     if (pickerIndex !== null && pickerIndex < fields.length) {
@@ -54,19 +49,15 @@ export function ActivityFields({ form }: { form: SessionFormMethods }): ReactEle
               label={`Activity ${index + 1}`}
               isLabelHidden
               value={types.find((type) => type.id === typeIds[index])?.name ?? ''}
-              onPress={() => openPicker(index)}
+              onPress={() => setPickerIndex(index)}
               style={styles.typeField}
             />
-            <FormTextField
+            <MinutesField
               control={control}
               name={`activities.${index}.minutes`}
               label={`Activity ${index + 1} minutes`}
               isLabelHidden
               placeholder="0"
-              keyboardType="number-pad"
-              returnKeyType="done"
-              selectTextOnFocus
-              trailing={<Text color="secondaryText">min</Text>}
               style={styles.minutesField}
             />
           </View>
@@ -91,7 +82,7 @@ export function ActivityFields({ form }: { form: SessionFormMethods }): ReactEle
         </Card>
       ))}
       {fields.length < MAX_ACTIVITY_COUNT && (
-        <Button label="Add activity" icon="add" variant="tonal" onPress={() => openPicker(fields.length)} />
+        <Button label="Add activity" icon="add" variant="tonal" onPress={() => setPickerIndex(fields.length)} />
       )}
       <TypePicker
         kind="activity"

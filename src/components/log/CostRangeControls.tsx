@@ -8,7 +8,7 @@ import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
-import { ChipRow } from './ChipRow';
+import { ChipStrip } from './ChipStrip';
 import { DateField } from './DateField';
 
 const DATE_PATTERN = 'd MMM yyyy';
@@ -63,7 +63,7 @@ export function CostRangeControls({ range, onChange }: CostRangeControlsProps): 
           style={styles.dateField}
         />
       </View>
-      <ChipRow>
+      <ChipStrip>
         {shortcuts.map(({ label, shortcutRange }) => (
           <Chip
             key={label}
@@ -72,15 +72,15 @@ export function CostRangeControls({ range, onChange }: CostRangeControlsProps): 
             onPress={() => onChange(shortcutRange)}
           />
         ))}
-      </ChipRow>
+      </ChipStrip>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  stepper: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.sm },
+  card: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  stepper: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.md },
   title: { flex: 1, textAlign: 'center' },
   dates: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  dateField: { flexGrow: 1, flexBasis: 150 },
+  dateField: { flexGrow: 1, flexBasis: 144 },
 });

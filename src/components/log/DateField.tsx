@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { addCalendarDays, formatDate } from '../../domain/log/calendar';
 import { useToday } from '../../hooks/common/useToday';
@@ -29,11 +28,6 @@ export function DateField(props: DateFieldProps): ReactElement {
     { label: 'Yesterday', date: addCalendarDays(today, -1) },
   ];
 
-  function openCalendar(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function selectDate(date: string): void {
     setIsOpen(false);
     onChange(date);
@@ -41,7 +35,12 @@ export function DateField(props: DateFieldProps): ReactElement {
 
   return (
     <>
-      <SelectField {...frameProps} value={formatDate(value, pattern)} icon="calendar-outline" onPress={openCalendar} />
+      <SelectField
+        {...frameProps}
+        value={formatDate(value, pattern)}
+        icon="calendar-outline"
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet isVisible={isOpen} onClose={() => setIsOpen(false)} title={frameProps.label}>
         <ChipRow>
           {shortcuts.map(({ label, date }) => (

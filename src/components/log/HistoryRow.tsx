@@ -74,7 +74,9 @@ function SessionCard({ item, filter }: HistoryRowProps<SessionItem>): ReactEleme
             {item.rink}
           </Text>
         )}
-        <Text variant="secondary">{item.rink === '' ? timeText : `\u00a0· ${timeText}`}</Text>
+        <Text variant="secondary" style={styles.times}>
+          {item.rink === '' ? timeText : `\u00a0· ${timeText}`}
+        </Text>
       </View>
       <View style={styles.iceRow}>
         <View aria-hidden style={layoutStyles.fill}>
@@ -135,6 +137,7 @@ const styles = StyleSheet.create({
   },
   details: { flexDirection: 'row' },
   rink: { flexShrink: 1 },
+  times: { flexShrink: 0 },
   iceRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: 2 },
   iceText: { fontSize: 12 },
 });

@@ -7,7 +7,7 @@ import { useRinks } from '../../hooks/log/useRinks';
 import type { SessionFormControl } from '../../hooks/log/useSessionForm';
 import { Chip } from '../common/Chip';
 import { FormTextField } from '../common/FormTextField';
-import { ChipRow } from './ChipRow';
+import { ChipStrip } from './ChipStrip';
 import { formStyles } from './formStyles';
 
 interface RinkFieldProps {
@@ -22,11 +22,11 @@ export function RinkField({ control, onSelect }: RinkFieldProps): ReactElement {
     <View style={formStyles.fieldWithChips}>
       <FormTextField control={control} name="rink" label="Rink" placeholder="Where you skated" returnKeyType="done" />
       {suggestions.length > 0 && (
-        <ChipRow>
+        <ChipStrip>
           {suggestions.map((rink) => (
             <Chip key={rink} label={rink} onPress={() => onSelect(rink)} />
           ))}
-        </ChipRow>
+        </ChipStrip>
       )}
     </View>
   );

@@ -10,12 +10,12 @@ import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { FieldFrame } from '../common/FieldFrame';
-import { FormTextField } from '../common/FormTextField';
 import { layoutStyles } from '../common/layoutStyles';
 import { ProgressBar } from '../common/ProgressBar';
 import { Text } from '../common/Text';
-import { ChipRow } from './ChipRow';
+import { ChipStrip } from './ChipStrip';
 import { formStyles } from './formStyles';
+import { MinutesField } from './MinutesField';
 import { TimeField } from './TimeField';
 
 const USUAL_LENGTHS_MINUTES = [30, 60, 90, 120];
@@ -57,23 +57,19 @@ export function SessionTimeFields({ form, onSelectEndTime }: SessionTimeFieldsPr
           {startTime === null ? (
             <Text variant="secondary">Type 730 for 07:30, or 1930 for 19:30.</Text>
           ) : (
-            <ChipRow>
+            <ChipStrip>
               {USUAL_LENGTHS_MINUTES.map((minutes) => renderLengthChip(minutes, toMinuteOfDay(startTime)))}
-            </ChipRow>
+            </ChipStrip>
           )}
         </View>
       </View>
       <View style={formStyles.fieldRow}>
-        <FormTextField
+        <MinutesField
           control={control}
           name="iceMinutes"
           label="Ice time"
           placeholder={sessionMinutes === null ? 'All' : `All ${sessionMinutes}`}
           accessibilityHint="In minutes. Leave it blank for the whole session."
-          keyboardType="number-pad"
-          returnKeyType="done"
-          selectTextOnFocus
-          trailing={<Text color="secondaryText">min</Text>}
           style={layoutStyles.fill}
         />
         <FieldFrame label="Efficiency" style={layoutStyles.fill}>

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { sortTypes } from '../../domain/log/logTypes';
 import { useLogTypes } from '../../hooks/log/useLogTypes';
 import type { SessionFormControl } from '../../hooks/log/useSessionForm';
 import { Chip } from '../common/Chip';
 import { SelectField } from '../common/SelectField';
-import { ChipRow } from './ChipRow';
+import { ChipStrip } from './ChipStrip';
 import { formStyles } from './formStyles';
 import { TypePicker } from './TypePicker';
 
@@ -30,18 +30,15 @@ export function SessionTypeField({ control, onSelect }: SessionTypeFieldProps): 
         label="Session type"
         value={types.find((type) => type.id === field.value)?.name ?? 'Choose a type'}
         error={fieldState.error?.message}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPickerOpen(true);
-        }}
+        onPress={() => setIsPickerOpen(true)}
       />
-      <ChipRow>
+      <ChipStrip>
         {sortTypes(types, 'recent')
           .slice(0, SHORTCUT_COUNT)
           .map(({ id, name }) => (
             <Chip key={id} label={name} isSelected={id === field.value} onPress={() => onSelect(id)} />
           ))}
-      </ChipRow>
+      </ChipStrip>
       <TypePicker
         kind="session"
         isVisible={isPickerOpen}

@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { getPeriodRange } from '../../domain/log/calendar';
 import { parseSearchTerms } from '../../domain/log/search';
 import { useToday } from '../../hooks/common/useToday';
+import { useWindowLayout } from '../../hooks/common/useWindowLayout';
 import { useHistory } from '../../hooks/log/useHistory';
 import { spacing } from '../../theme/tokens';
 import { EmptyState } from '../common/EmptyState';
@@ -29,6 +30,7 @@ const MODE_OPTIONS: Option<HistoryMode>[] = [
 export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
+  const { isShort } = useWindowLayout();
   const [query, setQuery] = useState('');
   const [mode, setMode] = useState<HistoryMode>('date');
   const [range, setRange] = useState(() => getPeriodRange('month', today));
@@ -39,7 +41,9 @@ export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
   );
   const { items, loadNextPage } = useHistory(filter);
   const isSearch = filter.terms.length > 0;
-  const hasEmptyState = items.length === 0 && mode === 'date';
+  const isLogEmpty = items.length === 0 && mode === 'date' && !isSearch;
+  // In a short window, the empty state's own button would be out of view.
+  const hasFloatingButton = mode === 'date' && (items.length > 0 || (isLogEmpty && isShort));
   const logAction = { label: 'Log session', onPress: () => navigation.navigate('SessionForm', {}) };
 
   function renderEmptyList(): ReactElement {
@@ -67,7 +71,7 @@ export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
         illustration={<Illustration icon="calendar-outline" />}
         title="No sessions yet"
         message="Log your time on the ice to follow your hours, costs and blade wear."
-        action={{ ...logAction, icon: 'add' }}
+        action={hasFloatingButton ? undefined : { ...logAction, icon: 'add' }}
       />
     );
   }
@@ -82,12 +86,14 @@ export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
           <View style={styles.header}>
             {banner}
             <SearchField label="Search notes, rinks and types" value={query} onChangeText={setQuery} />
-            <SegmentedControl<HistoryMode>
-              label="History mode"
-              options={MODE_OPTIONS}
-              value={mode}
-              onChange={setMode}
-            />
+            {!isLogEmpty && (
+              <SegmentedControl<HistoryMode>
+                label="History mode"
+                options={MODE_OPTIONS}
+                value={mode}
+                onChange={setMode}
+              />
+            )}
             {mode === 'cost' && <CostRangeControls range={range} onChange={setRange} />}
             {mode === 'cost' && <CostSummary range={range} terms={filter.terms} />}
           </View>
@@ -100,9 +106,9 @@ export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         automaticallyAdjustKeyboardInsets
-        contentContainerStyle={[layoutStyles.content, !hasEmptyState && styles.clearance]}
+        contentContainerStyle={[layoutStyles.content, hasFloatingButton && styles.clearance]}
       />
-      {!hasEmptyState && <FloatingButton {...logAction} />}
+      {hasFloatingButton && <FloatingButton {...logAction} />}
     </View>
   );
 }

@@ -9,6 +9,8 @@ import { radii, spacing } from '../../theme/tokens';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
+export const SESSION_BAR_OPACITY = 0.27;
+
 const BAR_WIDTH = 28;
 const MAX_BAR_HEIGHT = 132;
 const MIN_BAR_HEIGHT = 3;
@@ -55,7 +57,8 @@ export function PeriodBar(props: PeriodBarProps): ReactElement {
             width={BAR_WIDTH}
             height={barHeight}
             rx={Math.min(BAR_RADIUS, barHeight / 2)}
-            fill={colors.rinkBlueLine}
+            fill={colors.primary}
+            fillOpacity={SESSION_BAR_OPACITY}
           />
           <Rect
             y={barHeight - iceHeight}

@@ -5,19 +5,19 @@ import { useTheme } from '../../context/ThemeContext';
 import { formatDate, formatRange } from '../../domain/log/calendar';
 import type { PeriodSummary } from '../../domain/log/summary';
 import { useToday } from '../../hooks/common/useToday';
-import { type ColorName, radii, spacing } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
-import { PeriodBar } from './PeriodBar';
+import { PeriodBar, SESSION_BAR_OPACITY } from './PeriodBar';
 
 export type ChartUnit = 'week' | 'month';
 
 const AXIS_PATTERNS: Record<ChartUnit, string> = { week: 'd MMM', month: 'MMM' };
-const LEGEND: { label: string; color: ColorName }[] = [
-  { label: 'On ice', color: 'primary' },
-  { label: 'Rest of session', color: 'rinkBlueLine' },
+const LEGEND = [
+  { label: 'On ice', opacity: 1 },
+  { label: 'Rest of session', opacity: SESSION_BAR_OPACITY },
 ];
 
 interface PeriodChartProps {
@@ -73,9 +73,9 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
         ))}
       </View>
       <View aria-hidden style={styles.legend}>
-        {LEGEND.map(({ label, color }) => (
+        {LEGEND.map(({ label, opacity }) => (
           <View key={label} style={styles.legendItem}>
-            <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+            <View style={[styles.swatch, { backgroundColor: colors.primary, opacity }]} />
             <Text variant="secondary">{label}</Text>
           </View>
         ))}
