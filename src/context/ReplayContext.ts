@@ -18,7 +18,7 @@ export interface Replay {
   isActive: boolean;
   isRepeating: boolean;
   isLoading: boolean;
-  /** The entries under way: one for each skater, the latest first. */
+  /** The entries under way: one for each skater, in list order. A list follows the first, so it never jumps between partners. */
   currentEntryIds: string[];
 }
 

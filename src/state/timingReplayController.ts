@@ -104,7 +104,13 @@ export function createReplayController({ audioPlayer, fileStore }: Services, sto
       state.update({ isLoading: true });
     }
     const load = currentLoad;
-    const result = await load.result.finally(() => state.update({ isLoading: false }));
+    const result = await load.result
+      .catch((error: unknown) => {
+        // Forgetting the failed load lets the next command try again.
+        currentLoad = null;
+        throw error;
+      })
+      .finally(() => state.update({ isLoading: false }));
     if (load !== currentLoad || result === 'superseded') return null;
 
     const program = getProgram();

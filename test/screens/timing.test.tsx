@@ -113,6 +113,15 @@ describe('a beat-based program', () => {
     expect(screen.getByRole('button', { name: 'Timing of 3, RFI, Bar 2, beat 2½, ½ beat' })).toBeVisible();
   });
 
+  test('the bar count can be fitted to the entered steps', async () => {
+    const { readStoredProgram } = await renderTiming(buildDance());
+    for (const length of ['4 beats', '3 beats', '1 beat']) await press(length);
+
+    await press('Use 2 bars');
+
+    expect(readStoredProgram().bars).toBe(2);
+  });
+
   test('a refused bar count stays in its field with the cause', async () => {
     await renderTiming(buildDance());
     await press(/^Timing settings/);

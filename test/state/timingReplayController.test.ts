@@ -16,7 +16,13 @@ async function connectController(overrides: Partial<Program>, hasMusicFile = tru
   store.dispatch(openProgram(program.id));
   if (hasMusicFile) services.fileStore.files.set(MUSIC_URI, 'audio');
   const controller = createReplayController(services, store);
-  return { controller, disconnect: controller.connect(), player: services.audioPlayer, store };
+  return {
+    controller,
+    disconnect: controller.connect(),
+    player: services.audioPlayer,
+    fileStore: services.fileStore,
+    store,
+  };
 }
 
 test('connecting loads nothing, so a playing metronome continues', async () => {
@@ -136,6 +142,20 @@ test('disconnecting leaves the metronome playing', async () => {
   player.play();
 
   disconnect();
+
+  expect(player.getStatus().isPlaying).toBe(true);
+});
+
+test('playing tries again after the click track could not be written', async () => {
+  const { controller, player, fileStore } = await connectController({ ...MUSIC, timingMode: 'beat' });
+  await controller.play();
+  controller.setPreferredSource('metronome');
+  jest.spyOn(fileStore, 'writeCacheFile').mockImplementationOnce(() => {
+    throw new Error('disk full');
+  });
+  await expect(controller.play()).rejects.toThrow('disk full');
+
+  await controller.play();
 
   expect(player.getStatus().isPlaying).toBe(true);
 });

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
@@ -10,20 +10,23 @@ import { PARTNER_LABELS } from '../../domain/program/labels';
 import { setLengthBeats } from '../../domain/timing/beats';
 import { formatBeats, formatLength } from '../../domain/timing/formatTiming';
 import { useEditProgram } from '../../hooks/programs/useEditProgram';
-import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, radii } from '../../theme/tokens';
 import { HeroCard } from '../common/HeroCard';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 /** The lengths that pattern dance charts use most. */
-const KEY_LENGTHS = [0.5, 1, 1.5, 2, 3, 4, 6];
+const ONE_ROW_LENGTHS = [0.5, 1, 1.5, 2, 3, 4, 6];
+const TWO_ROW_LENGTHS = [...ONE_ROW_LENGTHS, 8];
+const ONE_ROW_WIDTH = ONE_ROW_LENGTHS.length * MIN_TOUCH_SIZE;
 
 /** Sets the length of `entry` in one tap. */
 export function LengthKeypad({ entry }: { entry: ProgramEntry }): ReactElement {
   const { colors } = useTheme();
   const { haptics } = useServices();
   const editProgram = useEditProgram();
+  const [isNarrow, setIsNarrow] = useState(false);
   const stepName = entry.partner === 'both' ? 'Step' : `${PARTNER_LABELS[entry.partner]}’s step`;
 
   function enterLength(lengthBeats: number): void {
@@ -41,34 +44,31 @@ export function LengthKeypad({ entry }: { entry: ProgramEntry }): ReactElement {
           {stepName} {entry.number}
         </Text>
       </View>
-      <ScrollView horizontal bounces={false} showsHorizontalScrollIndicator={false} contentContainerStyle={styles.keys}>
-        {KEY_LENGTHS.map((lengthBeats) => (
+      <View style={styles.keys} onLayout={({ nativeEvent }) => setIsNarrow(nativeEvent.layout.width < ONE_ROW_WIDTH)}>
+        {(isNarrow ? TWO_ROW_LENGTHS : ONE_ROW_LENGTHS).map((lengthBeats) => (
           <Touchable
             key={lengthBeats}
             aria-label={formatLength(lengthBeats)}
             onPress={() => enterLength(lengthBeats)}
-            style={[styles.key, { backgroundColor: colors.heroChip }]}
+            style={[styles.target, isNarrow ? styles.quarterWidth : layoutStyles.fill]}
           >
-            <Text variant="cardTitle" color="onHero" maxFontSizeMultiplier={1.3}>
-              {formatBeats(lengthBeats)}
-            </Text>
+            <View style={[styles.key, { backgroundColor: colors.heroChip }]}>
+              <Text variant="cardTitle" color="onHero" maxFontSizeMultiplier={1.3}>
+                {formatBeats(lengthBeats)}
+              </Text>
+            </View>
           </Touchable>
         ))}
-      </ScrollView>
+      </View>
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: spacing.sm, paddingTop: 10 },
-  titleRow: { paddingHorizontal: spacing.sm },
-  keys: { flexGrow: 1, gap: spacing.xs },
-  key: {
-    flexGrow: 1,
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.input,
-  },
+  card: { gap: 6, padding: 6, paddingTop: 10 },
+  titleRow: { paddingHorizontal: 10 },
+  keys: { flexDirection: 'row', flexWrap: 'wrap' },
+  target: { height: MIN_TOUCH_SIZE + 2, padding: 2 },
+  quarterWidth: { width: '25%' },
+  key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.input },
 });

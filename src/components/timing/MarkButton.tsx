@@ -1,10 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useReplay } from '../../context/ReplayContext';
 import { useServices } from '../../context/ServicesContext';
 import { useTouchDownHandlers } from '../../hooks/tools/useTouchDownHandlers';
-import { IconButton } from '../common/IconButton';
 import { layoutStyles } from '../common/layoutStyles';
 import { HeroButton } from './HeroButton';
 
@@ -12,12 +11,12 @@ interface MarkButtonProps {
   targetName: string;
   isCompact: boolean;
   onMark(positionMs: number): void;
-  /** Adds a button that abandons this mark. */
-  onCancel?(): void;
+  /** A small button beside this one. */
+  children?: ReactNode;
 }
 
 /** Reports the player's position at touch-down. */
-export function MarkButton({ targetName, isCompact, onMark, onCancel }: MarkButtonProps): ReactElement {
+export function MarkButton({ targetName, isCompact, onMark, children }: MarkButtonProps): ReactElement {
   const { controller } = useReplay();
   const { haptics } = useServices();
 
@@ -37,7 +36,7 @@ export function MarkButton({ targetName, isCompact, onMark, onCancel }: MarkButt
         {...touchDownHandlers}
         style={layoutStyles.fill}
       />
-      {onCancel && <IconButton icon="close" variant="raised" label="Cancel marking" onPress={onCancel} />}
+      {children}
     </View>
   );
 }

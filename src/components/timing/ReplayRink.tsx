@@ -57,13 +57,14 @@ const Markers = memo(function Markers({ width }: { width: number }) {
 
 function FittedRink({ width }: { width: number }): ReactElement {
   const routes = useReplayRoutes();
+  const isPatternShared = useAppSelector(selectStrokes).every(({ partner }) => partner === 'both');
   const figureProjection = useMemo(() => getFigureProjection(width), [width]);
   const projection = useDerivedValue(() => figureProjection);
 
   return (
     <View accessible role="img" aria-label="The pattern on the rink" style={{ width, height: width / 2 }}>
       <Pattern width={width} isFaded={routes.length > 0} />
-      {routes.map((route) => (
+      {(isPatternShared ? routes.slice(0, 1) : routes).map((route) => (
         <SkaterTrail key={route.skater} route={route} width={width} />
       ))}
       <Markers width={width} />

@@ -8,8 +8,8 @@ import { useReplayCommand } from '../../hooks/timing/useReplayCommand';
 import { Slider } from '../common/Slider';
 
 const ACCESSIBILITY_STEP_MS = 5000;
-/** More ticks than this would merge into a solid bar. */
-const MAX_TICK_COUNT = 20;
+/** Marks closer together than this part of the track would merge into a solid bar, so such a program shows no ticks. */
+const MIN_MEAN_TICK_SPACING = 0.04;
 const TICK_WIDTH = 2;
 const TICK_HEIGHT = 14;
 
@@ -20,6 +20,8 @@ export function SeekBar({ valueText }: { valueText: string }): ReactElement {
   const durationMs = Math.max(1, timeline.durationMs);
   const fraction = useDerivedValue(() => Math.min(1, positionMs.get() / durationMs));
   const cues = timeline.cues.filter(({ startMs }) => startMs <= durationMs);
+  const spanMs = (cues.at(-1)?.startMs ?? 0) - (cues[0]?.startMs ?? 0);
+  const showsTicks = spanMs / durationMs >= MIN_MEAN_TICK_SPACING * (cues.length - 1);
 
   return (
     <Slider
@@ -30,7 +32,7 @@ export function SeekBar({ valueText }: { valueText: string }): ReactElement {
       accessibilityStep={ACCESSIBILITY_STEP_MS / durationMs}
       onCommit={(nextFraction) => runCommand((controller) => controller.seek(nextFraction))}
     >
-      {cues.length <= MAX_TICK_COUNT &&
+      {showsTicks &&
         cues.map(({ entryId, startMs }) => (
           <View
             key={entryId}

@@ -10,7 +10,9 @@ import { getDisplayColour } from '../../theme/swatches';
 import { radii } from '../../theme/tokens';
 import { SKATER_STYLES } from './skaterStyles';
 
-const FRAME_SIZE = 36;
+const FRAME_SIZE = 40;
+/** On a rink drawn at fewer points per metre than this, the highlight shrinks with it. */
+const FULL_SIZE_SCALE = 5;
 
 interface SkaterHighlightProps {
   route: ReplayRoute;
@@ -25,7 +27,8 @@ export function SkaterHighlight({ route, projection }: SkaterHighlightProps): Re
 
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = projectPoint(projection.get(), frame.get().point);
-    return { transform: [{ translateX: x }, { translateY: y }] };
+    const scale = Math.min(1, projection.get().scale / FULL_SIZE_SCALE);
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 
   return (
@@ -48,5 +51,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   halo: { position: 'absolute', borderRadius: radii.pill, opacity: 0.25 },
-  dot: { borderRadius: radii.pill, borderWidth: 2 },
+  dot: { borderRadius: radii.pill, borderWidth: 1.5 },
 });

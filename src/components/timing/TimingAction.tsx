@@ -3,13 +3,15 @@ import type { ReactElement } from 'react';
 import { useReplay } from '../../context/ReplayContext';
 import { catalog } from '../../data/catalog';
 import { formatEntry } from '../../domain/notation/formatElement';
+import { formatStartTime } from '../../domain/timing/formatTiming';
 import { setFirstBeatTime, setStartTime } from '../../domain/timing/marks';
+import { useMessages } from '../../hooks/common/useMessages';
 import { useEditProgram } from '../../hooks/programs/useEditProgram';
 import type { MusicPicker } from '../../hooks/timing/useMusicPicker';
-import { useReplayCommand } from '../../hooks/timing/useReplayCommand';
 import type { TimingTarget } from '../../hooks/timing/useTimingTarget';
-import type { ProgramEdit } from '../../state/editorThunks';
-import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { IconButton } from '../common/IconButton';
+import { CompletionBanner } from './CompletionBanner';
 import { HeroButton } from './HeroButton';
 import { LengthKeypad } from './LengthKeypad';
 import { MarkButton } from './MarkButton';
@@ -18,7 +20,7 @@ interface TimingActionProps {
   target: TimingTarget;
   musicPicker: MusicPicker;
   isCompact: boolean;
-  /** Called when a mark is set or abandoned. */
+  /** Called when the user finishes or abandons a mark that they requested. */
   onEndRequest(): void;
 }
 
@@ -26,11 +28,18 @@ interface TimingActionProps {
 export function TimingAction({ target, musicPicker, isCompact, onEndRequest }: TimingActionProps): ReactElement | null {
   const { musicStatus, timeline } = useReplay();
   const editProgram = useEditProgram();
-  const runCommand = useReplayCommand();
+  const { showMessage } = useMessages();
 
-  function applyMark(edit: ProgramEdit): void {
-    editProgram(edit);
+  function markEntry(entryId: string, positionMs: number): void {
+    editProgram((program) => setStartTime(program, entryId, positionMs));
     onEndRequest();
+  }
+
+  /** The button stays until the user is done, because the keypad would replace it under a finger that is still tapping. */
+  function markFirstBeat(positionMs: number): void {
+    if (editProgram((program) => setFirstBeatTime(program, positionMs))) {
+      showMessage(`Beat 1 falls at ${formatStartTime(positionMs)}`);
+    }
   }
 
   switch (target.kind) {
@@ -49,31 +58,22 @@ export function TimingAction({ target, musicPicker, isCompact, onEndRequest }: T
         <MarkButton
           targetName={formatEntry(catalog, target.entry.members)}
           isCompact={isCompact}
-          onMark={(positionMs) => applyMark((program) => setStartTime(program, target.entry.id, positionMs))}
-          onCancel={target.isRequested ? onEndRequest : undefined}
-        />
+          onMark={(positionMs) => markEntry(target.entry.id, positionMs)}
+        >
+          {target.isRequested && (
+            <IconButton icon="close" variant="raised" label="Cancel marking" onPress={onEndRequest} />
+          )}
+        </MarkButton>
       );
     case 'firstBeat':
       return (
-        <MarkButton
-          targetName="beat 1"
-          isCompact={isCompact}
-          onMark={(positionMs) => applyMark((program) => setFirstBeatTime(program, positionMs))}
-          onCancel={onEndRequest}
-        />
+        <MarkButton targetName="beat 1" isCompact={isCompact} onMark={markFirstBeat}>
+          <Button variant="tonal" label="Done" onPress={onEndRequest} />
+        </MarkButton>
       );
     case 'length':
       return <LengthKeypad entry={target.entry} />;
     case 'none':
-      if (timeline.cues.length === 0) return null;
-      return (
-        <Banner
-          tone="success"
-          icon="checkmark-circle"
-          title="Everything is timed"
-          message={isCompact ? undefined : 'Tap a row to adjust it.'}
-          action={{ label: 'Replay', onPress: () => runCommand(({ playFromStart }) => playFromStart()) }}
-        />
-      );
+      return timeline.cues.length === 0 ? null : <CompletionBanner />;
   }
 }

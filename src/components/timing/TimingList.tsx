@@ -41,13 +41,13 @@ export function TimingList(props: TimingListProps): ReactElement {
 
   const scrollToEntry = useEffectEvent((entryId: string | undefined) => {
     const index = entries.findIndex(({ id }) => id === entryId);
-    if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: !isMotionReduced });
+    const animated = !isMotionReduced;
+    // The first row brings the header back into view with it.
+    if (index === 0) listRef.current?.scrollToOffset({ offset: 0, animated });
+    else if (index > 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated });
   });
-  // With two partners, the list stays with whichever is higher in it.
-  const currentEntryId = entries.find(({ id }) => currentEntryIds.includes(id))?.id;
-  // Until the first entry is timed, the header's hint stays in view.
-  const laterNextEntryId = nextEntryId === entries[0]?.id ? undefined : nextEntryId;
-  useEffect(() => scrollToEntry(laterNextEntryId), [laterNextEntryId]);
+  const [currentEntryId] = currentEntryIds;
+  useEffect(() => scrollToEntry(nextEntryId), [nextEntryId]);
   useEffect(() => scrollToEntry(currentEntryId), [currentEntryId]);
 
   const firstRowOffset = isCompact ? headerHeight : 0;

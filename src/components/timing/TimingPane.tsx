@@ -2,7 +2,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useReplay } from '../../context/ReplayContext';
-import { clampValue } from '../../domain/pattern/geometry';
+import { clampValue, type Size } from '../../domain/pattern/geometry';
 import type { ProgramEntry } from '../../domain/program/entries';
 import { useWindowLayout } from '../../hooks/common/useWindowLayout';
 import { useMusicPicker } from '../../hooks/timing/useMusicPicker';
@@ -10,7 +10,7 @@ import { useReplayCommand } from '../../hooks/timing/useReplayCommand';
 import { useTimingTarget } from '../../hooks/timing/useTimingTarget';
 import { useAppDispatch } from '../../state/hooks';
 import { setSelectedElementId } from '../../state/slices/editorSlice';
-import { spacing } from '../../theme/tokens';
+import { MAX_CONTENT_WIDTH, spacing } from '../../theme/tokens';
 import { Banner } from '../common/Banner';
 import { layoutStyles } from '../common/layoutStyles';
 import { PermissionDialog } from '../common/PermissionDialog';
@@ -27,16 +27,19 @@ import { TransportCard } from './TransportCard';
 /** How much music plays before the old mark when it is redone. */
 const REDO_LEAD_IN_MS = 3000;
 const MIN_REGULAR_WINDOW_HEIGHT = 740;
+const CONTROLS_HEIGHT = 300;
+const MIN_RINK_HEIGHT = 96;
 
-/** The rink takes a third of the height that the header and the controls leave. */
-function getRinkHeight(windowHeight: number): number {
-  return clampValue((windowHeight - 300) / 3, 96, 304);
+/** The rink takes a third of the height that the header and the controls leave, or less if the width limits it. */
+function getRinkHeight({ width, height }: Size): number {
+  const maxHeight = Math.min(width, MAX_CONTENT_WIDTH) / 2 - spacing.lg;
+  return clampValue((height - CONTROLS_HEIGHT) / 3, MIN_RINK_HEIGHT, maxHeight);
 }
 
 /** `showsRink` is false where the Pattern pane is on screen and shows the replay itself. */
 export function TimingPane({ showsRink }: { showsRink: boolean }): ReactElement {
   const dispatch = useAppDispatch();
-  const { height: windowHeight } = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const { isShort } = useWindowLayout();
   const { controller, source, musicStatus } = useReplay();
   const runCommand = useReplayCommand();
@@ -44,7 +47,7 @@ export function TimingPane({ showsRink }: { showsRink: boolean }): ReactElement 
   const { target, requestMark } = useTimingTarget();
   const [openEntryId, setOpenEntryId] = useState<string | null>(null);
   const [areSettingsVisible, setAreSettingsVisible] = useState(false);
-  const isCompact = windowHeight < MIN_REGULAR_WINDOW_HEIGHT;
+  const isCompact = windowSize.height < MIN_REGULAR_WINDOW_HEIGHT;
   const canPlay = target.kind !== 'music';
   const gapStyle = isCompact ? styles.compactGap : styles.gap;
 
@@ -84,7 +87,7 @@ export function TimingPane({ showsRink }: { showsRink: boolean }): ReactElement 
       ]}
     >
       <View style={[isShort && layoutStyles.fill, gapStyle]}>
-        {showsRink && <ReplayRink style={isShort ? layoutStyles.fill : { height: getRinkHeight(windowHeight) }} />}
+        {showsRink && <ReplayRink style={isShort ? layoutStyles.fill : { height: getRinkHeight(windowSize) }} />}
         {canPlay ? (
           <TransportCard
             isCompact={isCompact}

@@ -1,10 +1,11 @@
 import { BEATS_PER_BAR, type Signature } from '../metronome/tempo';
+import { clampValue } from '../pattern/geometry';
 import { isVisibleInView } from '../program/disciplines';
 import { listEntries, updateElements } from '../program/entries';
 import type { Partner, Program, ProgramElement } from '../program/types';
 import { RefusalError } from '../RefusalError';
 import type { BarPosition } from './formatTiming';
-import { MAX_LENGTH_BEATS, MAX_START_BEAT } from './limits';
+import { MAX_BAR_COUNT, MAX_LENGTH_BEATS, MAX_START_BEAT, MIN_BAR_COUNT } from './limits';
 import { listSkaters, type Skater } from './skaters';
 
 type BeatTiming = Pick<ProgramElement, 'startBeat' | 'lengthBeats'>;
@@ -111,4 +112,10 @@ export function setStartBeat(program: Program, entryId: string, startBeat: numbe
   }
   const elements = updateElements(program.elements, lengthChanges);
   return applyTiming({ ...program, elements }, entryId, { startBeat, lengthBeats }, false);
+}
+
+/** Returns the fewest bars, within the allowed range, in which every step that has a length ends. */
+export function countFilledBars({ elements, signature }: Program): number {
+  const endBeat = Math.max(0, ...elements.map((element) => getEndBeat(element) ?? 0));
+  return clampValue(Math.ceil(endBeat / BEATS_PER_BAR[signature]), MIN_BAR_COUNT, MAX_BAR_COUNT);
 }

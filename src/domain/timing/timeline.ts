@@ -1,5 +1,6 @@
 import { BEATS_PER_BAR, getBeatDurationMs } from '../metronome/tempo';
 import { findFractionalIndex } from '../pattern/geometry';
+import { isVisibleInView } from '../program/disciplines';
 import type { ProgramEntry } from '../program/entries';
 import type { Partner, ProgramDetails } from '../program/types';
 import { getEndBeat } from './beats';
@@ -74,15 +75,12 @@ export function createTimeline(details: TimingDetails, entries: ProgramEntry[], 
     : createBeatBasedTimeline(details, entries, source);
 }
 
-/** Returns the ids of the entries under way once `startedCueCount` cues have started: one a skater, the latest first. */
-export function listCurrentEntryIds(cues: Cue[], startedCueCount: number): string[] {
-  const entryIds: string[] = [];
-  const unmatchedSkaters = new Set(listSkaters('both'));
-  for (const cue of cues.slice(0, startedCueCount).reverse()) {
-    const matchedSkaters = listSkaters(cue.partner).filter((skater) => unmatchedSkaters.delete(skater));
-    if (matchedSkaters.length > 0) entryIds.push(cue.entryId);
-  }
-  return entryIds;
+/** Returns the ids of the entries that are under way after `startedCues`: each skater's latest, in list order. */
+export function listCurrentEntryIds(entries: ProgramEntry[], startedCues: Cue[]): string[] {
+  const latestIds = listSkaters('both').map(
+    (skater) => startedCues.filter(({ partner }) => isVisibleInView(partner, skater)).at(-1)?.entryId,
+  );
+  return entries.map(({ id }) => id).filter((id) => latestIds.includes(id));
 }
 
 /** Returns how many of the ascending `startTimesMs` are at or before `positionMs`. */

@@ -54,6 +54,6 @@ export function useReplaySession(): Replay {
     isActive,
     isRepeating,
     isLoading,
-    currentEntryIds: isActive ? listCurrentEntryIds(timeline.cues, startedCueCount) : [],
+    currentEntryIds: isActive ? listCurrentEntryIds(entries, timeline.cues.slice(0, startedCueCount)) : [],
   };
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import type { Partner, Program, ProgramElement } from '../../../src/domain/program/types';
-import { getStartBeat, setLengthBeats, setStartBeat } from '../../../src/domain/timing/beats';
+import { countFilledBars, getStartBeat, setLengthBeats, setStartBeat } from '../../../src/domain/timing/beats';
 import { MAX_START_BEAT } from '../../../src/domain/timing/limits';
 import { buildElement, buildProgram } from '../../builders/programBuilders';
 
@@ -107,4 +107,8 @@ describe('setStartBeat', () => {
 
 test('getStartBeat counts beats from the start of bar 1', () => {
   expect(getStartBeat({ bar: 3, beat: 2.5 }, '3/4')).toBe(7.5);
+});
+
+test('countFilledBars rounds the longer partner’s steps up to a whole bar', () => {
+  expect(countFilledBars(enterLengths([man(8.5), lady(4)]))).toBe(3);
 });

@@ -43,13 +43,14 @@ describe('listCurrentEntryIds', () => {
     buildElement({ id: 'hers', partner: 'lady', startMs: 100 }),
     buildElement({ id: 'shared', startMs: 200 }),
   ];
-  const { cues } = createTimeline(buildProgram(), listEntries(elements), 'music');
+  const entries = listEntries(elements);
+  const { cues } = createTimeline(buildProgram(), entries, 'music');
 
-  test('lists one entry for each partner', () => {
-    expect(listCurrentEntryIds(cues, 2)).toEqual(['hers', 'his']);
+  test('lists one entry for each partner, in list order', () => {
+    expect(listCurrentEntryIds(entries, cues.slice(0, 2))).toEqual(['his', 'hers']);
   });
 
   test('ends both partners’ steps at a shared entry', () => {
-    expect(listCurrentEntryIds(cues, 3)).toEqual(['shared']);
+    expect(listCurrentEntryIds(entries, cues)).toEqual(['shared']);
   });
 });

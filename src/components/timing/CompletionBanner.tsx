@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { formatCount } from '../../domain/text/formatCount';
+import { countFilledBars } from '../../domain/timing/beats';
+import { useEditProgram } from '../../hooks/programs/useEditProgram';
+import { useReplayCommand } from '../../hooks/timing/useReplayCommand';
+import { selectProgram } from '../../state/editorSelectors';
+import { useAppSelector } from '../../state/hooks';
+import { selectTimingFlags } from '../../state/timingSelectors';
+import { Banner } from '../common/Banner';
+
+/** Shows once every visible entry is timed. It offers to fit the bar count to the steps, so that a repeat has no gap. */
+export function CompletionBanner(): ReactElement {
+  const editProgram = useEditProgram();
+  const runCommand = useReplayCommand();
+  const program = useAppSelector(selectProgram);
+  const flagCount = useAppSelector(selectTimingFlags).size;
+  const bars = program.timingMode === 'beat' ? countFilledBars(program) : program.bars;
+
+  const action =
+    bars === program.bars
+      ? { label: 'Replay', onPress: () => runCommand(({ playFromStart }) => playFromStart()) }
+      : {
+          label: `Use ${formatCount(bars, 'bar')}`,
+          onPress: () => editProgram((current) => ({ ...current, bars })),
+        };
+
+  return (
+    <Banner
+      tone={flagCount > 0 ? 'warning' : 'success'}
+      icon={flagCount > 0 ? 'warning' : 'checkmark-circle'}
+      title={flagCount > 0 ? `${formatCount(flagCount, 'start')} to check` : 'Everything is timed'}
+      message={
+        bars === program.bars ? 'Tap a row to adjust it.' : `It takes ${formatCount(bars, 'bar')}, not ${program.bars}.`
+      }
+      action={action}
+    />
+  );
+}
