@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { listBladeSets } from '../../src/services/database/repositories/bladeSetRepository';
-import { press, renderApp, typeText } from '../harness/renderApp';
+import { logSession, renderLog } from '../harness/logActions';
+import { press, typeText } from '../harness/renderApp';
 
 /** Opens Blades and gives the first set a 1-hour interval with a warning at 80 %. */
 async function renderOneHourSet() {
-  const app = await renderApp();
-  await press('Log', 'tab');
+  const app = await renderLog();
   await press('Blades', 'tab');
   await press('Edit My skates');
   typeText('Grind every', '1');
@@ -17,10 +17,7 @@ async function renderOneHourSet() {
 
 async function logFiftyMinuteSession() {
   await press('Sessions', 'tab');
-  await press('Log session');
-  typeText('Start', '07:00');
-  typeText('End', '07:50');
-  await press('Save session');
+  await logSession({ Start: '07:00', End: '07:50' });
   await press('Blades', 'tab');
 }
 

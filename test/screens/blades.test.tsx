@@ -72,7 +72,9 @@ describe('blade sets and grinds', () => {
     await press('Record grind for My skates');
     typeText('Note', '7/16 hollow');
 
-    services.connection.shouldFailWrites = true;
+    services.connection.onStatement = (source) => {
+      if (source.startsWith('insert')) throw new Error('disk full');
+    };
     await press('Save grind');
 
     expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();

@@ -67,7 +67,7 @@ test('prompts for notifications while the system still can', async () => {
 test('links a denied permission to the system settings and rereads it on return', async () => {
   const { services } = await renderSettings('denied');
 
-  await press('Notifications, Blocked');
+  await press('Notifications, Off');
   expect(services.systemSettings.openedPages).toEqual(['notifications']);
   services.notifications.permission = 'granted';
   await setAppState('active');

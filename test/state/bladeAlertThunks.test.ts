@@ -43,7 +43,7 @@ test('names the set, its hours and the time left', async () => {
   logSession(50);
   await syncAlerts();
 
-  expect(notifications.sent).toEqual([{ title: WARNED_TITLE, body: '0.8 of 1 hour skated · 10 min left' }]);
+  expect(notifications.sent).toEqual([{ title: WARNED_TITLE, body: '0.8 of 1 hour skated · 10\u00a0min\u00a0left' }]);
 });
 
 test('notifies once for each step up', async () => {

@@ -23,7 +23,7 @@ export function BladeMonitor(): ReactElement | null {
   return (
     <ConfirmDialog
       title="Get sharpening reminders?"
-      message="Your blades need a grind before long. Allow notifications and Rinktrace will tell you once when a grind is coming up, and once when it is due. It sends nothing else."
+      message="Your blades are losing their edge. Allow notifications and Rinktrace will tell you once when a grind is coming up, and once when it is due. It sends nothing else."
       confirmLabel="Remind me"
       cancelLabel="Not now"
       onConfirm={acceptOffer}

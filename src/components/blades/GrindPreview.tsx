@@ -20,7 +20,7 @@ export function GrindPreview({ bladeSet, editedGrind, ...details }: GrindPreview
   const wear = useWearPreview(bladeSet, editedGrind, details);
   return (
     <Card aria-live="polite" style={styles.card}>
-      <BladeSetHeading wear={wear} subtitle="Once this grind is saved" />
+      <BladeSetHeading wear={wear} subtitle="Once you save" />
       <WearMeter wear={wear} label="Wear once this grind is saved" />
     </Card>
   );

@@ -6,9 +6,9 @@ import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 
 const PERMISSION_TEXT = {
-  granted: { value: 'On', description: 'Reminders to sharpen your blades' },
-  askable: { value: 'Off', description: 'Turn on to be reminded when your blades need sharpening' },
-  denied: { value: 'Blocked', description: 'Allow them in your device’s settings to get sharpening reminders' },
+  granted: { value: 'On', description: 'Sharpening reminders' },
+  askable: { value: 'Off', description: 'Turn on for sharpening reminders' },
+  denied: { value: 'Off', description: 'Blocked in your device’s settings. Allow them there for reminders' },
 } satisfies Record<NotificationPermission, { value: string; description: string }>;
 
 export function NotificationsRow(): ReactElement {

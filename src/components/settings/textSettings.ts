@@ -8,7 +8,7 @@ export const CURRENCY_SETTING: TextSetting = {
   title: 'Currency symbol',
   description: 'Shown beside session costs',
   explanation: 'Only the symbol changes. Costs you have already logged are not converted.',
-  suggestions: ['£', '€', '$', '¥', 'CHF', 'kr'],
+  suggestions: ['£', '€', '$', '¥', 'CHF'],
   schema: currencySymbolSchema,
   fieldProps: { label: 'Symbol', autoCapitalize: 'none' },
   formatValue: (symbol) => symbol,
@@ -21,7 +21,7 @@ export const BLADE_INTERVAL_SETTING: TextSetting = {
   description: 'For new blade sets only',
   explanation:
     'The hours between grinds that a new blade set starts with. Your existing sets keep their own interval, which you can edit under Blades in the Log tab.',
-  suggestions: ['10', '15', '20', '30', '40'],
+  suggestions: ['10', '15', '20', '30'],
   schema: typedIntervalSchema,
   fieldProps: { label: 'Hours', keyboardType: 'decimal-pad' },
   formatValue: (hours) => `${hours} h`,

@@ -4,7 +4,7 @@ import { getSessionMinutes, MINUTES_PER_HOUR } from '../log/duration';
 import { BLADE_STATES, type BladeSet, type BladeState, type Grind, type Session } from '../log/types';
 import { isSessionAfterGrind, sortGrindsLatestFirst } from './grindOrder';
 
-export type SessionTimes = Pick<Session, 'date' | 'startTime' | 'endTime' | 'recordIndex'>;
+type SessionTimes = Pick<Session, 'date' | 'startTime' | 'endTime' | 'recordIndex'>;
 
 export interface GrindHistoryEntry {
   grind: Grind;

@@ -18,8 +18,9 @@ export function formatRemainingTime({ remainingMinutes }: BladeWear): string {
 /** Returns the wording that the notification and the banner share, for a set that is `warned` or `due`. */
 export function formatWearAlert(wear: BladeWear): { title: string; body: string } {
   const { bladeSet, minutes, state } = wear;
+  const unbrokenRemainder = formatRemainingTime(wear).replaceAll(' ', '\u00a0');
   return {
     title: `${bladeSet.name}: ${state === 'due' ? 'time for a grind' : 'sharpen soon'}`,
-    body: `${formatHours(minutes)} of ${formatInterval(bladeSet.intervalHours)} skated · ${formatRemainingTime(wear)}`,
+    body: `${formatHours(minutes)} of ${formatInterval(bladeSet.intervalHours)} skated · ${unbrokenRemainder}`,
   };
 }

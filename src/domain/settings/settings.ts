@@ -5,7 +5,7 @@ import { TYPE_ORDERS } from '../log/types';
 import { DEFAULT_SIGNATURE, DEFAULT_TEMPO_BPM, MAX_TEMPO_BPM, MIN_TEMPO_BPM, SIGNATURES } from '../metronome/tempo';
 import { SCORING_RULES } from '../program/types';
 
-export const APPEARANCES = ['system', 'light', 'dark'] as const;
+const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
 const MAX_CURRENCY_SYMBOL_LENGTH = 4;
