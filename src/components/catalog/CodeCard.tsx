@@ -11,6 +11,7 @@ import { radii, spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
+import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { LevelValues } from './LevelValues';
@@ -35,22 +36,8 @@ function listValueNotes(code: ElementCode, discipline: Discipline | null): strin
   return notes.filter((note) => note !== false);
 }
 
-function AddIndicator({ addedCount }: { addedCount: number }): ReactElement {
-  const { colors } = useTheme();
-  const isAdded = addedCount > 0;
-  return (
-    <View style={[styles.indicator, { backgroundColor: isAdded ? colors.successContainer : colors.primaryContainer }]}>
-      <Icon name={isAdded ? 'checkmark' : 'add'} size={20} color={isAdded ? 'success' : 'primary'} />
-      {addedCount > 1 && (
-        <Text variant="control" color="success" isFigure>
-          {addedCount}
-        </Text>
-      )}
-    </View>
-  );
-}
-
 export const CodeCard = memo(function CodeCard({ code, discipline, addedCount, onPick }: CodeCardProps): ReactElement {
+  const { colors } = useTheme();
   const hasLevelValues = code.season !== null && code.levels.length > 1;
   const singleValue = hasLevelValues ? undefined : code.baseValues[getDefaultLevel(code) ?? 'none'];
   const notes = listValueNotes(code, discipline);
@@ -63,6 +50,9 @@ export const CodeCard = memo(function CodeCard({ code, discipline, addedCount, o
         <View style={layoutStyles.fill}>
           <View style={styles.titleRow}>
             <Text variant="cardTitle">{code.code}</Text>
+            {addedCount > 0 && (
+              <Tag tone="success" icon="checkmark" label={addedCount > 1 ? `Added ×${addedCount}` : 'Added'} />
+            )}
             {showsDisciplines && (
               <Text variant="caption" weight="medium" color="secondaryText">
                 {code.disciplines.map((name) => DISCIPLINE_LABELS[name]).join(' · ')}
@@ -76,7 +66,11 @@ export const CodeCard = memo(function CodeCard({ code, discipline, addedCount, o
             {singleValue}
           </Text>
         )}
-        {onPick && <AddIndicator addedCount={addedCount} />}
+        {onPick && (
+          <View style={[styles.addIcon, { backgroundColor: colors.primaryContainer }]}>
+            <Icon name="add" size={20} color="primary" />
+          </View>
+        )}
       </View>
       {hasLevelValues && <LevelValues code={code} />}
       {notes.length > 0 && (
@@ -97,14 +91,6 @@ export const CodeCard = memo(function CodeCard({ code, discipline, addedCount, o
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  indicator: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: 32,
-    minHeight: 32,
-    paddingHorizontal: 6,
-    borderRadius: radii.pill,
-  },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  addIcon: { alignItems: 'center', justifyContent: 'center', width: 32, height: 32, borderRadius: radii.pill },
 });
