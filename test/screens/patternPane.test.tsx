@@ -183,7 +183,9 @@ describe('background', () => {
     const { readSavedProgram } = await openPattern(buildProgram({ backgroundPath: 'media/1' }));
     await press('Background picture');
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    fireEvent(screen.getByLabelText('Picture opacity'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
 
     expect(readSavedProgram().backgroundOpacity).toBe(0.6);
   });

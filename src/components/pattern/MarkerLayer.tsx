@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -36,7 +36,7 @@ interface MarkerLayerProps {
   display: ToolDisplay | null;
 }
 
-export function MarkerLayer({ projection, display }: MarkerLayerProps): ReactElement {
+export const MarkerLayer = memo(function MarkerLayer({ projection, display }: MarkerLayerProps) {
   const { scale, isRotated } = projection;
   const strokes = useAppSelector(selectVisibleStrokes);
   const placedEntries = useAppSelector(selectPlacedEntries);
@@ -75,7 +75,7 @@ export function MarkerLayer({ projection, display }: MarkerLayerProps): ReactEle
         ))}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   anchor: { position: 'absolute', left: 0, top: 0 },

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +20,10 @@ interface RinkMarkerProps {
   isHighlighted: boolean;
 }
 
-/** A numbered disc and its code label, centred on the parent's origin. The canvas handles its touches. */
+/**
+ * A numbered disc and its code label, centred on the parent's origin. The canvas handles its touches. Props compare by
+ * value, because each edit lays every label out again and most boxes come out the same.
+ */
 export const RinkMarker = memo(function RinkMarker({ entry, text, labelBox, isHighlighted }: RinkMarkerProps) {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
@@ -67,7 +71,7 @@ export const RinkMarker = memo(function RinkMarker({ entry, text, labelBox, isHi
       )}
     </View>
   );
-});
+}, isEqual);
 
 const styles = StyleSheet.create({
   marker: {

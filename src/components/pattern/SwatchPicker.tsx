@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { SWATCHES } from '../../domain/pattern/swatches';
@@ -17,13 +17,7 @@ export function SwatchPicker(): ReactElement {
   const selectedColour = useAppSelector((state) => state.patternTools.colour);
 
   return (
-    <ScrollView
-      horizontal={!isShort}
-      showsHorizontalScrollIndicator={false}
-      role="radiogroup"
-      aria-label="Line colour"
-      contentContainerStyle={[styles.swatches, isShort && styles.grid]}
-    >
+    <View role="radiogroup" aria-label="Line colour" style={[styles.swatches, isShort && styles.grid]}>
       {SWATCHES.map(({ name, colour }) => {
         const displayColour = getDisplayColour(colour, isDark);
         const isSelected = colour === selectedColour;
@@ -33,6 +27,7 @@ export function SwatchPicker(): ReactElement {
             role="radio"
             aria-label={name}
             aria-checked={isSelected}
+            hitSlop={spacing.xs}
             onPress={() => dispatch(setColour(colour))}
             style={[styles.target, isShort && styles.gridTarget]}
           >
@@ -42,16 +37,15 @@ export function SwatchPicker(): ReactElement {
           </Touchable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  swatches: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-  grid: { flexWrap: 'wrap', alignContent: 'center' },
+  swatches: { flexDirection: 'row', paddingHorizontal: spacing.xs },
+  grid: { flexWrap: 'wrap' },
   target: {
     flexGrow: 1,
-    minWidth: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -9,6 +9,8 @@ export const MARKER_RADIUS = 12;
 export const LABEL_HEIGHT = 22;
 const LABEL_PADDING = 7;
 const LABEL_GAP = 3;
+/** Free space beyond a label, so that it is clearly nearer to its own marker than to the next one. */
+const LABEL_CLEARANCE = 10;
 const GRID_CELL_SIZE = 64;
 
 /** Beyond this many segments the pattern leaves few clear positions, so labels stop looking for one. */
@@ -111,8 +113,18 @@ export function layoutLabels(
         y: direction.y * (MARKER_RADIUS + LABEL_GAP + LABEL_HEIGHT / 2),
       };
       const center = { x: positions[index].x + offset.x, y: positions[index].y + offset.y };
-      return { offset, bounds: createBounds(center, width + LABEL_GAP, LABEL_HEIGHT + LABEL_GAP) };
-    }).filter(({ bounds }) => grid.isFree(bounds) && listCornerPoints(projection, bounds).every(isInsideRink));
+      const [bounds, outerBounds] = [0, LABEL_CLEARANCE].map((shift) =>
+        createBounds(
+          { x: center.x + direction.x * shift, y: center.y + direction.y * shift },
+          width + LABEL_GAP,
+          LABEL_HEIGHT + LABEL_GAP,
+        ),
+      );
+      return { offset, bounds, outerBounds };
+    }).filter(
+      ({ bounds, outerBounds }) =>
+        grid.isFree(bounds) && grid.isFree(outerBounds) && listCornerPoints(projection, bounds).every(isInsideRink),
+    );
     if (candidates.length === 0) return null;
 
     const { offset, bounds } =

@@ -3,7 +3,7 @@ import { clampValue, getDistance, interpolateVector, type Size, type Vector } fr
 import { getRinkSize, projectPoint, type RinkProjection, unprojectPosition } from './projection';
 import { RINK_CENTER } from './rink';
 
-export const MAX_ZOOM = 6;
+const MAX_ZOOM = 6;
 /** How far, in screen points, a zoomed rink's boards can be pulled in from the edge of the view. */
 const PAN_MARGIN = 64;
 

@@ -6,7 +6,7 @@ import type { Vector } from '../../domain/pattern/geometry';
 import { addInkSample, createLiveInk, type LiveInk } from '../../domain/pattern/liveInk';
 import { projectPoint, type RinkProjection, unprojectPosition } from '../../domain/pattern/projection';
 import { clampToRink } from '../../domain/pattern/rink';
-import { addDrawnStroke, isTap } from '../../domain/pattern/tools/draw';
+import { addDrawnStroke } from '../../domain/pattern/tools/draw';
 import { selectPartnerView } from '../../state/editorSelectors';
 import { useAppStore } from '../../state/hooks';
 import { setSelectedElementId } from '../../state/slices/editorSlice';
@@ -55,8 +55,8 @@ export function useLiveInk(liveProjection: DerivedValue<RinkProjection>): InkCon
   function commitInk(samples: Vector[], projection: RinkProjection, inkNumber: number): void {
     const state = store.getState();
     const style = { partner: selectPartnerView(state), colour: state.patternTools.colour };
-    if (isTap(samples)) store.dispatch(setSelectedElementId(null));
-    else editProgram((program, createId) => addDrawnStroke(program, samples, projection, { id: createId(), ...style }));
+    store.dispatch(setSelectedElementId(null));
+    editProgram((program, createId) => addDrawnStroke(program, samples, projection, { id: createId(), ...style }));
     setCommittedInkNumber(inkNumber);
   }
 

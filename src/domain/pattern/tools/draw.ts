@@ -62,7 +62,7 @@ function createStrokePoints(curve: Vector[], projection: RinkProjection): Point[
   );
 }
 
-export function isTap(samples: Vector[]): boolean {
+function isTap(samples: Vector[]): boolean {
   return samples.every((sample) => getDistance(samples[0], sample) <= TAP_SLOP);
 }
 

@@ -21,7 +21,7 @@ import { findNearestLocation } from '../strokeSearch';
 import type { ToolGesture, ToolPreview, ToolScene } from './toolGesture';
 
 // Sizes in screen points.
-export const NUDGE_RADIUS = 40;
+const NUDGE_RADIUS = 40;
 const MIN_FALLOFF_LENGTH = 70;
 const MAX_FALLOFF_LENGTH = 400;
 const MAX_VERTEX_SPACING = 4;
