@@ -26,6 +26,10 @@ const MODE_OPTIONS: Option<HistoryMode>[] = [
   { value: 'cost', label: 'By cost' },
 ];
 
+function RowSeparator(): ReactElement {
+  return <View style={styles.separator} />;
+}
+
 /** The session history. `banner` appears above the search field. */
 export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
   const navigation = useNavigation();
@@ -98,6 +102,7 @@ export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
             {mode === 'cost' && <CostSummary range={range} terms={filter.terms} />}
           </View>
         }
+        ItemSeparatorComponent={RowSeparator}
         ListEmptyComponent={renderEmptyList()}
         onEndReached={loadNextPage}
         windowSize={7}
@@ -106,7 +111,7 @@ export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         automaticallyAdjustKeyboardInsets
-        contentContainerStyle={[layoutStyles.content, hasFloatingButton && styles.clearance]}
+        contentContainerStyle={[layoutStyles.content, styles.list, hasFloatingButton && styles.clearance]}
       />
       {hasFloatingButton && <FloatingButton {...logAction} />}
     </View>
@@ -114,7 +119,10 @@ export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md },
+  // A virtualised list measures cells but not the gaps between them, so the spacing belongs to the cells.
+  list: { gap: 0 },
+  separator: { height: spacing.md },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
   clearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   emptyRange: { textAlign: 'center', paddingVertical: spacing.sm },
 });
