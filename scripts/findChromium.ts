@@ -3,7 +3,7 @@ import path from 'node:path';
 
 /** Returns `CHROMIUM_PATH`, or else the Chromium on `PATH`. Undefined makes Playwright use its own download. */
 export function findChromium(): string | undefined {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = ['chromium', 'chromium-browser'].flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );

@@ -26,7 +26,7 @@ export function NewProgramScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { tryAction } = useMessages();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<z.infer<typeof newProgramSchema>>({
     resolver: zodResolver(newProgramSchema),
     defaultValues: { name: '', discipline: 'single', timingMode: 'time' },
   });

@@ -31,7 +31,7 @@ export function ProgramEditorScreen(): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={layoutStyles.fill}>
       <EditorHeader
-        tabs={<SubTabs label="Editor pane" options={PANE_OPTIONS} value={activePane} onChange={setActivePane} />}
+        tabs={<SubTabs<Pane> label="Editor pane" options={PANE_OPTIONS} value={activePane} onChange={setActivePane} />}
         onShowHelp={() => setHelpTopic(PANE_HELP[activePane])}
       />
       <View style={[layoutStyles.fill, { marginLeft: insets.left, marginRight: insets.right }]}>

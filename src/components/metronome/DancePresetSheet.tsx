@@ -1,5 +1,5 @@
-import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { FlatList, StyleSheet, type TextInput } from 'react-native';
 
 import { dancePresets } from '../../data/dancePresets';
 import { type DancePreset, searchDancePresets } from '../../domain/metronome/dancePreset';
@@ -20,7 +20,8 @@ interface DancePresetSearchProps {
 
 function DancePresetSearch({ selectedName, autoFocus = false, onSelect }: DancePresetSearchProps): ReactElement {
   const [query, setQuery] = useState('');
-  const inputRef = useSheetAutoFocus(autoFocus);
+  const inputRef = useRef<TextInput>(null);
+  useSheetAutoFocus(() => autoFocus && inputRef.current?.focus());
 
   return (
     <>

@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { parseTempo } from '../../domain/metronome/parseTempo';
 import { type LimitedTempo, MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../domain/metronome/tempo';
@@ -16,7 +17,8 @@ interface TempoFormProps {
 function TempoForm({ tempoBpm, onSubmit }: TempoFormProps): ReactElement {
   const [text, setText] = useState(String(tempoBpm));
   const [errorMessage, setErrorMessage] = useState<string>();
-  const inputRef = useSheetAutoFocus(true);
+  const inputRef = useRef<TextInput>(null);
+  useSheetAutoFocus(() => inputRef.current?.focus());
 
   function submitTempo(): void {
     try {

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { programNameSchema } from '../../domain/program/createProgram';
+import { useSheetAutoFocus } from '../../hooks/common/useSheetAutoFocus';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { Sheet, type SheetVisibility } from '../common/Sheet';
@@ -18,21 +19,15 @@ interface RenameFormProps {
 }
 
 function RenameForm({ name, onRename, onClose }: RenameFormProps): ReactElement {
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(renameSchema), defaultValues: { name } });
+  const { control, handleSubmit, setFocus } = useForm({ resolver: zodResolver(renameSchema), defaultValues: { name } });
+  useSheetAutoFocus(() => setFocus('name'));
   const submitName = handleSubmit((values) => {
     if (onRename(values.name)) onClose();
   });
 
   return (
     <>
-      <FormTextField
-        control={control}
-        name="name"
-        label="Name"
-        autoFocus
-        selectTextOnFocus
-        onSubmitEditing={submitName}
-      />
+      <FormTextField control={control} name="name" label="Name" selectTextOnFocus onSubmitEditing={submitName} />
       <Button label="Save name" onPress={submitName} />
     </>
   );

@@ -1,3 +1,4 @@
+import { VALUES_SEASON_NOTE } from '../catalog';
 import type { HelpTopic } from './helpTopic';
 
 export const TOOLS_HELP: HelpTopic = {
@@ -6,7 +7,7 @@ export const TOOLS_HELP: HelpTopic = {
     {
       icon: 'search-outline',
       title: 'Code finder',
-      text: 'Search by code or by name, such as 3Lz or camel. Results are grouped by type, with the base value of each level.',
+      text: `Search by code or by name, such as 3Lz or camel. Results are grouped by type, with the base value of each level. ${VALUES_SEASON_NOTE}`,
     },
     {
       icon: 'funnel-outline',
