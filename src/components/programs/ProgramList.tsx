@@ -7,6 +7,8 @@ import { useToday } from '../../hooks/common/useToday';
 import { useOpenEditor } from '../../hooks/programs/useOpenEditor';
 import { useAppDispatch } from '../../state/hooks';
 import { readStoredProgram, renameProgram } from '../../state/programThunks';
+import { spacing } from '../../theme/tokens';
+import { CardSeparator } from '../common/CardSeparator';
 import { EmptyState } from '../common/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '../common/FloatingButton';
 import { Illustration } from '../common/Illustration';
@@ -63,7 +65,9 @@ export function ProgramList({ programs, query, onChangeQuery }: ProgramListProps
         windowSize={3}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={[layoutStyles.content, styles.content]}
+        contentContainerStyle={[layoutStyles.column, styles.content]}
+        ItemSeparatorComponent={CardSeparator}
+        ListHeaderComponentStyle={styles.header}
       />
       {menu && (
         <ProgramMenu
@@ -78,5 +82,6 @@ export function ProgramList({ programs, query, onChangeQuery }: ProgramListProps
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: { flexGrow: 1, padding: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  header: { marginBottom: spacing.md },
 });
