@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
-import { tap } from './preview';
+import { expect, tap } from './preview';
 
 /** Taps the button that shares a JSON file and returns the name and text of the preview's download. */
 export async function downloadFile(page: Page, buttonName: string): Promise<{ name: string; text: string }> {
@@ -19,4 +19,6 @@ export async function chooseTextFile(page: Page, buttonName: string, text: strin
 export async function openShareSheet(page: Page, programName: string): Promise<void> {
   await tap(page, `More options for ${programName}`);
   await tap(page, 'Share');
+  // Tapping a row that is still below the window would scroll the sliding sheet's container.
+  await expect(page.getByRole('button', { name: 'PDF summary' })).toBeInViewport({ ratio: 1 });
 }

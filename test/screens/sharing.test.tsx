@@ -128,7 +128,7 @@ describe('restoring', () => {
   test('names what will be lost before it asks', async () => {
     await renderRestoreConfirmation();
 
-    expect(screen.getByText(/so deleted: “Short”/)).toBeOnTheScreen();
+    expect(screen.getByText('“Short” will be deleted.')).toBeOnTheScreen();
   });
 
   test('changes nothing when it is cancelled', async () => {

@@ -23,7 +23,7 @@ export function BackupSection(): ReactElement {
       <SettingsGroup title="Your data">
         <ShareRow
           title="Back up"
-          description="One file of your programs, log, blades and settings. Music and pictures are left out"
+          description="Programs, log, blades and settings. Music and pictures are left out"
           icon="cloud-upload-outline"
           isBusy={isBackingUp}
           isDisabled={isBackingUp}

@@ -53,7 +53,7 @@ export function RestoreDialog({ plan, onConfirm, onCancel }: RestoreDialogProps)
   return (
     <ConfirmDialog
       title="Restore this backup?"
-      message={`Made on ${createdAt}. It replaces your programs, log, blades and settings. Programs keep the music and pictures they have here.`}
+      message={`Made on ${createdAt}. It replaces your programs, log, blades and settings, and cannot be undone.`}
       confirmLabel="Replace"
       isDestructive
       onConfirm={onConfirm}
@@ -64,8 +64,11 @@ export function RestoreDialog({ plan, onConfirm, onCancel }: RestoreDialogProps)
         tone="warning"
         icon="warning-outline"
         title="Later changes will be lost"
-        message={[...plan.losses, 'This cannot be undone.'].join(' ')}
+        message={plan.deletionNotice ?? undefined}
       />
+      <Text variant="secondary">
+        Restored programs keep the music and pictures that they have on this device. {plan.mediaNotice}
+      </Text>
     </ConfirmDialog>
   );
 }

@@ -28,7 +28,7 @@ const FORMAT_OPTIONS = [
   {
     format: 'json',
     title: 'Program file',
-    description: 'To open, replay and edit in Rinktrace. Music and pictures are left out',
+    description: 'To open and edit in Rinktrace. Music and pictures are left out',
     icon: 'albums-outline',
   },
 ] as const;

@@ -42,14 +42,22 @@ export interface Backup extends LogData {
   settings: z.infer<typeof portableSettingsSchema>;
 }
 
+/** Some JSON tools rewrite an instant with an offset. The database sorts instants as text, so it needs them in UTC. */
+const instantSchema = z.iso.datetime({ offset: true }).transform((instant) => new Date(instant).toISOString());
+
+const typeSchema = z
+  .looseObject({ lastUsedAt: instantSchema.nullable() })
+  .transform((type): unknown => type)
+  .pipe(storedTypeSchema);
+
 const backupSchema: z.ZodType<Backup> = z.object({
-  createdAt: z.iso.datetime(),
+  createdAt: instantSchema,
   settings: portableSettingsSchema,
   programs: createListSchema(
-    programRecordSchema.extend({ id: recordIdSchema, createdAt: z.iso.datetime(), updatedAt: z.iso.datetime() }),
+    programRecordSchema.extend({ id: recordIdSchema, createdAt: instantSchema, updatedAt: instantSchema }),
   ),
-  sessionTypes: createListSchema(storedTypeSchema),
-  activityTypes: createListSchema(storedTypeSchema),
+  sessionTypes: createListSchema(typeSchema),
+  activityTypes: createListSchema(typeSchema),
   bladeSets: createListSchema(bladeSetSchema),
   sessions: createListSchema(storedSessionSchema),
   grinds: createListSchema(grindSchema),

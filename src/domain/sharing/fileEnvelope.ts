@@ -4,7 +4,7 @@ import { RefusalError } from '../RefusalError';
 
 export type FileKind = 'program' | 'backup';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const REPLACEMENT_CHARACTER = '\ufffd';
@@ -50,7 +50,7 @@ function describeSyntaxError(kind: FileKind, text: string): string {
   if (text === '') return 'This file is empty. It may not have finished downloading.';
   if (text.startsWith('%PDF')) return `This is a PDF, which is only for reading. Choose the ${noun}, ending in .json.`;
   if (text.startsWith('{')) {
-    return 'This file is incomplete or damaged. It may not have finished downloading, so try a fresh copy.';
+    return 'This file is incomplete or damaged. It may have been edited or only partly downloaded, so try a fresh copy.';
   }
   return `This is not a Rinktrace ${noun}. If you have edited one, save it as plain UTF-8 text.`;
 }

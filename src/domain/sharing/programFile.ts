@@ -29,6 +29,6 @@ export function describeOmittedMedia({ musicName, hasBackground }: ProgramRecord
   if (musicName === null) {
     return hasBackground ? 'Its background picture is not in the file. You can choose one again in Pattern.' : null;
   }
-  const omission = hasBackground ? 'Music and background pictures are' : 'Music is';
-  return `The original uses “${musicName}”. ${omission} not in the file, so choose the music again in Timing. Every start time is kept.`;
+  const pictureNotice = hasBackground ? ' Its background picture is left out too.' : '';
+  return `The original uses “${musicName}”, which is not in the file. Choose it again in Timing: the start times are kept.${pictureNotice}`;
 }

@@ -16,8 +16,10 @@ export interface RestorePlan {
   createdAt: string;
   data: UserData;
   counts: { label: string; backupCount: number; deviceCount: number }[];
-  /** One sentence for each thing that the restore loses. */
-  losses: string[];
+  /** Names the device's records that the backup lacks, or is null if there are none. */
+  deletionNotice: string | null;
+  /** Names the programs whose music or picture is not on this device, or is null if there are none. */
+  mediaNotice: string | null;
 }
 
 const RECORD_KINDS = [
@@ -33,9 +35,9 @@ function joinPhrases(phrases: string[]): string {
   return phrases.length < 2 ? phrases.join('') : `${phrases.slice(0, -1).join(', ')} and ${phrases.at(-1)}`;
 }
 
-function formatProgramNames(programs: { name: string }[]): string {
-  if (programs.length > MAX_NAMED_PROGRAM_COUNT) return formatCount(programs.length, 'program');
-  return joinPhrases(programs.map(({ name }) => `“${name}”`));
+function listProgramPhrases(programs: { name: string }[]): string[] {
+  if (programs.length > MAX_NAMED_PROGRAM_COUNT) return [formatCount(programs.length, 'program')];
+  return programs.map(({ name }) => `“${name}”`);
 }
 
 function listAbsentRecords<Item extends { id: string }>(records: Item[], backupRecords: { id: string }[]): Item[] {
@@ -43,27 +45,28 @@ function listAbsentRecords<Item extends { id: string }>(records: Item[], backupR
   return records.filter(({ id }) => !backupIds.has(id));
 }
 
-function describeDeletions(backup: Backup, inventory: DeviceInventory): string[] {
+function describeDeletions(backup: Backup, inventory: DeviceInventory): string | null {
   const phrases = RECORD_KINDS.flatMap(({ key, noun }) => {
     const absentCount = listAbsentRecords(inventory[key], backup[key]).length;
     if (absentCount === 0) return [];
     if (key !== 'programs') return formatCount(absentCount, noun);
-    return formatProgramNames(listAbsentRecords(inventory.programs, backup.programs));
+    return listProgramPhrases(listAbsentRecords(inventory.programs, backup.programs));
   });
-  return phrases.length === 0 ? [] : [`Not in the backup, so deleted: ${phrases.join(', ')}.`];
+  return phrases.length === 0 ? null : `${joinPhrases(phrases)} will be deleted.`;
 }
 
-function describeMissingMedia(backup: Backup, { programs }: UserData): string[] {
+function describeMissingMedia(backup: Backup, { programs }: UserData): string | null {
   const withoutMusic = backup.programs.filter(
     ({ musicName }, index) => musicName !== null && programs[index].musicPath === null,
   );
   const withoutPicture = backup.programs.filter(
     ({ hasBackground }, index) => hasBackground && programs[index].backgroundPath === null,
   );
-  return [
-    ...(withoutMusic.length > 0 ? [`Choose the music again for ${formatProgramNames(withoutMusic)}.`] : []),
-    ...(withoutPicture.length > 0 ? [`Choose the picture again for ${formatProgramNames(withoutPicture)}.`] : []),
+  const phrases = [
+    ...(withoutMusic.length > 0 ? [`music for ${joinPhrases(listProgramPhrases(withoutMusic))}`] : []),
+    ...(withoutPicture.length > 0 ? [`picture for ${joinPhrases(listProgramPhrases(withoutPicture))}`] : []),
   ];
+  return phrases.length === 0 ? null : `You will need to choose the ${phrases.join(', and the ')} again.`;
 }
 
 /** Each restored program keeps the music and picture of the device's program with the same id. */
@@ -81,6 +84,7 @@ export function planRestore(backup: Backup, inventory: DeviceInventory): Restore
       backupCount: backup[key].length,
       deviceCount: inventory[key].length,
     })),
-    losses: [...describeDeletions(backup, inventory), ...describeMissingMedia(backup, data)],
+    deletionNotice: describeDeletions(backup, inventory),
+    mediaNotice: describeMissingMedia(backup, data),
   };
 }

@@ -15,6 +15,12 @@ test('names a program file that was picked by mistake', () => {
   expect(() => parseBackupFile(catalog, createProgramText())).toThrow('This is a single program');
 });
 
+test('reads an instant that a tool rewrote with an offset', () => {
+  const rewrittenText = setJsonValue(text, 'sessionTypes.0.lastUsedAt', '2027-03-01T14:30:00+05:30');
+
+  expect(parseBackupFile(catalog, rewrittenText).sessionTypes[0].lastUsedAt).toBe('2027-03-01T09:00:00.000Z');
+});
+
 test.each([
   ['createdAt', 'yesterday', 'the creation date'],
   ['settings.metronomeTempoBpm', 0, 'the metronome tempo'],
