@@ -38,6 +38,7 @@ export function TimingList(props: TimingListProps): ReactElement {
   const rowHeight = Math.round(ROW_HEIGHT * clampValue(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE));
   const listRef = useRef<FlatList<ProgramEntry>>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
+  const [listHeight, setListHeight] = useState(0);
 
   const scrollToEntry = useEffectEvent((entryId: string | undefined) => {
     const index = entries.findIndex(({ id }) => id === entryId);
@@ -47,8 +48,8 @@ export function TimingList(props: TimingListProps): ReactElement {
     else if (index > 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated });
   });
   const [currentEntryId] = currentEntryIds;
-  useEffect(() => scrollToEntry(nextEntryId), [nextEntryId]);
-  useEffect(() => scrollToEntry(currentEntryId), [currentEntryId]);
+  useEffect(() => scrollToEntry(nextEntryId), [nextEntryId, listHeight, headerHeight]);
+  useEffect(() => scrollToEntry(currentEntryId), [currentEntryId, listHeight, headerHeight]);
 
   const firstRowOffset = isCompact ? headerHeight : 0;
   const measuredHeader = (
@@ -66,6 +67,7 @@ export function TimingList(props: TimingListProps): ReactElement {
         getItemLayout={(_, index) => ({ index, length: rowHeight, offset: firstRowOffset + index * rowHeight })}
         ListHeaderComponent={isCompact ? measuredHeader : null}
         ListEmptyComponent={emptyState}
+        onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
         style={styles.list}
         renderItem={({ item: { id, number, partner, members }, index }) => (
           <TimingRow

@@ -21,10 +21,12 @@ const NO_TIMES_HINTS: Record<TimingMode, { title: string; message: string }> = {
 interface TimingListHeaderProps {
   /** False where the rink shows the pattern's hint itself. */
   showsPatternHint: boolean;
+  /** Omits the hint for beats, which would push the rows out of view. The keypad says what to do. */
+  isCompact: boolean;
 }
 
 /** The partner view, and whatever the user should do before a replay. */
-export function TimingListHeader({ showsPatternHint }: TimingListHeaderProps): ReactElement | null {
+export function TimingListHeader({ showsPatternHint, isCompact }: TimingListHeaderProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const { musicStatus, timeline } = useReplay();
   const { discipline, timingMode } = useAppSelector(selectProgram);
@@ -32,7 +34,8 @@ export function TimingListHeader({ showsPatternHint }: TimingListHeaderProps): R
   const hasEntries = useAppSelector(selectVisibleEntries).length > 0;
   const patternHint = useAppSelector(selectPatternHint);
 
-  const needsTimes = hasEntries && timeline.cues.length === 0 && (timingMode === 'beat' || musicStatus === 'available');
+  const needsTimes =
+    hasEntries && timeline.cues.length === 0 && (timingMode === 'beat' ? !isCompact : musicStatus === 'available');
   const needsPattern = hasEntries && showsPatternHint && patternHint !== null;
   if (!hasPartners(discipline) && !needsTimes && !needsPattern) return null;
 

@@ -111,7 +111,7 @@ export function TimingPane({ showsRink }: { showsRink: boolean }): ReactElement 
         <View style={layoutStyles.fill}>
           <TimingList
             nextEntryId={target.entry?.id}
-            header={<TimingListHeader showsPatternHint={!showsRink} />}
+            header={<TimingListHeader showsPatternHint={!showsRink} isCompact={isCompact} />}
             isCompact={isCompact}
             emptyState={<NoElementsNotice isCompact={isCompact} />}
             onPressEntry={openEntry}
