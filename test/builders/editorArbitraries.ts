@@ -5,6 +5,7 @@ import { createDefaultElement } from '../../src/domain/catalog/codes';
 import { appendElements } from '../../src/domain/elements/appendElements';
 import { setBaseValue, setGoe, updateElement } from '../../src/domain/elements/elementEdits';
 import { deleteElement, joinNextEntry } from '../../src/domain/elements/groupEdits';
+import { parseElements } from '../../src/domain/notation/parseElements';
 import { autoplaceEntries } from '../../src/domain/pattern/autoplace';
 import { fitRink } from '../../src/domain/pattern/projection';
 import { SWATCHES } from '../../src/domain/pattern/swatches';
@@ -51,12 +52,16 @@ const dragTool = fc.tuple(index, index, fc.boolean()).map(([strokeIndex, pointIn
   return gesture.apply(program, createId);
 });
 
-const addElement = fc.tuple(index, fc.boolean(), partner).map(([codeIndex, isGroupable, view]): Edit => (program) => {
-  const codes = catalog.codes.filter(
-    ({ type, disciplines }) => disciplines.includes(program.discipline) && (!isGroupable || /jump|lift/.test(type)),
-  );
+const addElement = fc.tuple(index, partner).map(([codeIndex, view]): Edit => (program) => {
+  const codes = catalog.codes.filter(({ disciplines }) => disciplines.includes(program.discipline));
   return appendElements(catalog, program, [createDefaultElement(pickItem(codes, codeIndex), createId())], view);
 });
+
+const typeEntry = fc
+  .constantFrom('3Lze+3T<', '3F+Eu+3S+SEQ x', '2A+2T+2Lo', 'RoLi4+SlLi3', 'SyTwW4+SyTwM2', 'CCoSp3V')
+  .map((text): Edit => (program) => {
+    return appendElements(catalog, program, parseElements(catalog, text, program.discipline, createId), 'both');
+  });
 
 const elementEdit = fc.oneof(
   fc.integer({ min: -5, max: 5 }).map(
@@ -114,7 +119,7 @@ const details = fc.record({
 export const editedProgram: fc.Arbitrary<Program> = fc
   .tuple(
     details,
-    fc.array(fc.oneof(drawStroke, dragTool, addElement, addElement, editEntry, editEntry, autoplace), {
+    fc.array(fc.oneof(drawStroke, dragTool, addElement, typeEntry, editEntry, editEntry, autoplace), {
       maxLength: 40,
       size: 'max',
     }),
