@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
-import { type ReactElement, useCallback, useMemo, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import DraggableFlatList, { type DragEndParams, type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 
 import { useScrollIntoView } from '../../hooks/elements/useScrollIntoView';
@@ -16,8 +16,9 @@ import { layoutStyles } from '../common/layoutStyles';
 import { EntryRows } from './EntryRows';
 import { getRowHeights, listEntryLayouts } from './rowHeights';
 
-/** Above the platforms' scroll thresholds, so that a swipe on a row scrolls the list. */
-const DRAG_ACTIVATION_DISTANCE = 12;
+/** The list's pan competes with scrolling. It activates after the scroll view would, unless a handle is held. */
+const IDLE_ACTIVATION_DISTANCE = 20;
+const DRAGGING_ACTIVATION_DISTANCE = 1;
 
 interface ElementListProps {
   /** Takes the highlight from the selected entry. */
@@ -37,6 +38,8 @@ export function ElementList({ highlightedEntryId, onOpenElement }: ElementListPr
   const selectedEntryId = useAppSelector(selectSelectedEntryId);
   const activeEntryId = highlightedEntryId ?? selectedEntryId;
 
+  // A change of entries abandons a drag without a call of onDragEnd.
+  const [entriesAtDragStart, setEntriesAtDragStart] = useState<EntryOutline[] | null>(null);
   const listRef = useRef<FlatList<EntryOutline>>(null);
   const heights = useMemo(() => getRowHeights(fontScale), [fontScale]);
   const layouts = useMemo(() => listEntryLayouts(entries, heights), [entries, heights]);
@@ -47,6 +50,11 @@ export function ElementList({ highlightedEntryId, onOpenElement }: ElementListPr
     (entryId: string, targetIndex: number) => void tryDispatch(moveVisibleEntry(entryId, targetIndex)),
     [tryDispatch],
   );
+
+  function finishDrag({ from, to }: DragEndParams<EntryOutline>): void {
+    setEntriesAtDragStart(null);
+    if (from !== to) moveEntry(entries[from].id, to);
+  }
 
   const renderEntry = useCallback(
     ({ item, getIndex, drag, isActive }: RenderItemParams<EntryOutline>) => (
@@ -76,10 +84,11 @@ export function ElementList({ highlightedEntryId, onOpenElement }: ElementListPr
           getItemLayout={(_entries, index) => ({ ...layouts[index], index })}
           initialNumToRender={16}
           windowSize={5}
-          activationDistance={DRAG_ACTIVATION_DISTANCE}
+          activationDistance={entriesAtDragStart === entries ? DRAGGING_ACTIVATION_DISTANCE : IDLE_ACTIVATION_DISTANCE}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          onDragEnd={({ from, to }) => entries[from] && moveEntry(entries[from].id, to)}
+          onScrollBeginDrag={Keyboard.dismiss}
+          onDragBegin={() => setEntriesAtDragStart(entries)}
+          onDragEnd={finishDrag}
           onScrollOffsetChange={scrollTracking.setScrollOffset}
           onContainerLayout={({ layout }) => scrollTracking.setViewportHeight(layout.height)}
           onContentSizeChange={(_width, height) => scrollTracking.setContentHeight(height)}

@@ -68,7 +68,14 @@ export function ElementRow(props: ElementRowProps): ReactElement | null {
         </View>
         <View style={layoutStyles.fill}>
           <View style={styles.titleRow}>
-            <Text variant="row" weight="semibold" numberOfLines={1} style={styles.title}>
+            <Text
+              variant="row"
+              weight="semibold"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              minimumFontScale={0.7}
+              style={styles.title}
+            >
               {title}
             </Text>
             {tag !== null && <Tag label={tag} tone={isHighlighted ? 'neutral' : 'primary'} />}
@@ -91,10 +98,10 @@ export function ElementRow(props: ElementRowProps): ReactElement | null {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   dividedRow: { borderTopWidth: 1 },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: spacing.md },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.md },
   number: { minWidth: NUMBER_BADGE_SIZE },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
-  score: { minWidth: 44, textAlign: 'right' },
+  score: { minWidth: 40, textAlign: 'right' },
   handleSlot: { width: MIN_TOUCH_SIZE },
 });

@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { hasPartners } from '../../domain/program/disciplines';
 import { useWindowLayout } from '../../hooks/common/useWindowLayout';
@@ -20,7 +20,7 @@ import { TotalCard } from './TotalCard';
 import { TypedEntryBar } from './TypedEntryBar';
 
 /** A lower pane, as above a keyboard, shrinks the total card to one line. */
-const MIN_FULL_CARD_PANE_HEIGHT = 400;
+const MIN_FULL_CARD_PANE_HEIGHT = 380;
 const MIN_ILLUSTRATED_PANE_HEIGHT = 580;
 
 type OpenSheet = 'details' | 'codePicker' | 'memberPicker' | 'scoringRules' | null;
@@ -40,17 +40,13 @@ export function ElementsPane({ highlightedEntryId = null }: ElementsPaneProps): 
   const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
   const [paneHeight, setPaneHeight] = useState(Infinity);
 
-  const showSheet = useCallback((sheet: OpenSheet) => {
-    Keyboard.dismiss();
-    setOpenSheet(sheet);
-  }, []);
   const closeSheet = (): void => setOpenSheet(null);
   const openElement = useCallback(
     (elementId: string) => {
       dispatch(setSelectedElementId(elementId));
-      showSheet('details');
+      setOpenSheet('details');
     },
-    [dispatch, showSheet],
+    [dispatch],
   );
 
   return (
@@ -65,7 +61,7 @@ export function ElementsPane({ highlightedEntryId = null }: ElementsPaneProps): 
         >
           <TotalCard
             isCompact={!isShort && paneHeight < MIN_FULL_CARD_PANE_HEIGHT}
-            onOpenRules={() => showSheet('scoringRules')}
+            onOpenRules={() => setOpenSheet('scoringRules')}
           />
           {isPartnered && (
             <SegmentedControl
@@ -80,23 +76,23 @@ export function ElementsPane({ highlightedEntryId = null }: ElementsPaneProps): 
           {isEmpty ? (
             <NoElements
               hasIllustration={paneHeight >= MIN_ILLUSTRATED_PANE_HEIGHT}
-              onOpenPicker={() => showSheet('codePicker')}
+              onOpenPicker={() => setOpenSheet('codePicker')}
             />
           ) : (
             <ElementList highlightedEntryId={highlightedEntryId} onOpenElement={openElement} />
           )}
         </View>
       </View>
-      <TypedEntryBar onOpenPicker={() => showSheet('codePicker')} />
+      <TypedEntryBar onOpenPicker={() => setOpenSheet('codePicker')} />
 
       <ElementSheet
         elementId={openSheet === 'details' ? selectedElementId : null}
-        onAddMember={() => showSheet('memberPicker')}
+        onAddMember={() => setOpenSheet('memberPicker')}
         onClose={closeSheet}
       />
       <MemberPickerSheet
         elementId={openSheet === 'memberPicker' ? selectedElementId : null}
-        onClose={() => showSheet('details')}
+        onClose={() => setOpenSheet('details')}
       />
       <CodePickerSheet isVisible={openSheet === 'codePicker'} onClose={closeSheet} />
       <ScoringRulesSheet isVisible={openSheet === 'scoringRules'} onClose={closeSheet} />

@@ -12,14 +12,9 @@ import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
+import { DragHandle } from './DragHandle';
 import { ElementRow } from './ElementRow';
 import type { RowHeights } from './rowHeights';
-
-const MOVE_ACTIONS = [
-  { name: 'moveUp', label: 'Move up' },
-  { name: 'moveDown', label: 'Move down' },
-];
 
 interface EntryRowsProps {
   entry: EntryOutline;
@@ -63,17 +58,12 @@ export const EntryRows = memo(function EntryRows(props: EntryRowsProps): ReactEl
   const isGroup = entry.memberIds.length > 1;
 
   const dragHandle = (
-    <Touchable
-      aria-label={`Reorder element ${entry.number}`}
-      accessibilityActions={MOVE_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        onMove(entry.id, index + (nativeEvent.actionName === 'moveUp' ? -1 : 1))
-      }
-      onPressIn={onDragStart}
-      style={styles.handle}
-    >
-      <Icon name="reorder-two-outline" size={20} color={isDragged ? 'primary' : 'secondaryText'} />
-    </Touchable>
+    <DragHandle
+      label={`Reorder element ${entry.number}`}
+      isDragged={isDragged}
+      onDragStart={onDragStart}
+      onStep={(indexChange) => onMove(entry.id, index + indexChange)}
+    />
   );
 
   return (
@@ -106,5 +96,4 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: MIN_TOUCH_SIZE,
   },
-  handle: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

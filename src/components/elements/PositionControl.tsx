@@ -24,7 +24,7 @@ export function PositionControl({ element, onEdit }: ElementSectionProps): React
   return (
     <View style={styles.control}>
       <Text variant="secondary" aria-live="polite" isFigure style={styles.position}>
-        {`${index + 1} of ${entries.length}`}
+        {`Position ${index + 1} of ${entries.length}`}
       </Text>
       <IconButton
         icon="arrow-up"

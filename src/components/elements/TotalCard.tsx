@@ -122,9 +122,9 @@ export function TotalCard({ isCompact, onOpenRules }: TotalCardProps): ReactElem
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
-  figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: 18, paddingVertical: 15 },
+  figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: 18, paddingVertical: 14 },
   compactFigures: { paddingVertical: 10 },
-  subtotals: { alignItems: 'flex-end', gap: 3 },
+  subtotals: { alignItems: 'flex-end', gap: spacing.xs },
   chipTarget: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',

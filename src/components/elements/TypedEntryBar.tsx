@@ -5,6 +5,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { catalog } from '../../data/catalog';
 import { type CodeSuggestion, suggestCodes } from '../../domain/notation/suggestCodes';
 import type { Discipline } from '../../domain/program/types';
+import { useWindowLayout } from '../../hooks/common/useWindowLayout';
 import { useTypedCodes } from '../../hooks/elements/useTypedCodes';
 import { selectPartnerView, selectProgram } from '../../state/editorSelectors';
 import { useAppSelector } from '../../state/hooks';
@@ -14,21 +15,26 @@ import { layoutStyles } from '../common/layoutStyles';
 import { TextField } from '../common/TextField';
 import { CodeSuggestions } from './CodeSuggestions';
 
+const MAX_SINGLE_LINE_LENGTH = 18;
+const MAX_LINE_COUNT = 3;
+
 const EXAMPLE_CODES: Record<Discipline, string> = {
   single: '3Lz+3T',
-  pairs: '3Tw2 3STh',
-  couples_dance: 'LFO RFI-Pr',
-  solo_dance_uk: 'LFO RFI-Pr',
+  pairs: '3Tw2',
+  couples_dance: 'LFO RFI',
+  solo_dance_uk: 'LFO RFI',
 };
 
 export function TypedEntryBar({ onOpenPicker }: { onOpenPicker(): void }): ReactElement {
   const { colors } = useTheme();
+  const { isShort } = useWindowLayout();
   const discipline = useAppSelector((state) => selectProgram(state).discipline);
   const partnerView = useAppSelector(selectPartnerView);
   const { text, error, changeText, submitText } = useTypedCodes();
   const inputRef = useRef<TextInput>(null);
   const suggestions = useMemo(() => suggestCodes(catalog, text, discipline), [text, discipline]);
   const hasText = text.trim() !== '';
+  const isLong = text.length > MAX_SINGLE_LINE_LENGTH || text.includes('\n');
 
   // A scored code may go on with a level, a call or "+"; a step is complete, so the next can follow at once.
   function applySuggestion({ code, completedText }: CodeSuggestion): void {
@@ -49,7 +55,7 @@ export function TypedEntryBar({ onOpenPicker }: { onOpenPicker(): void }): React
 
   return (
     <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border }]}>
-      <View style={[layoutStyles.column, styles.content]}>
+      <View style={[!isShort && layoutStyles.column, styles.content]}>
         {suggestions.length > 0 && error === undefined && (
           <CodeSuggestions suggestions={suggestions} onPick={applySuggestion} />
         )}
@@ -67,7 +73,11 @@ export function TypedEntryBar({ onOpenPicker }: { onOpenPicker(): void }): React
             error={error}
             onChangeText={changeText}
             onSubmitEditing={submitText}
+            // A single-line field would drop the line breaks of a pasted chart or protocol. Return still submits.
+            multiline
+            numberOfLines={isLong && !isShort ? MAX_LINE_COUNT : 1}
             submitBehavior="submit"
+            blurOnSubmit
             returnKeyType="done"
             autoCapitalize="none"
             autoComplete="off"

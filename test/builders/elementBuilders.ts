@@ -1,0 +1,31 @@
+import { catalog } from '../../src/data/catalog';
+import { formatEntry } from '../../src/domain/notation/formatElement';
+import { parseElements } from '../../src/domain/notation/parseElements';
+import { listEntries } from '../../src/domain/program/entries';
+import type { Partner, Program, ProgramElement } from '../../src/domain/program/types';
+import { buildProgram } from './programBuilders';
+
+let idCount = 0;
+
+export function createTestId(): string {
+  idCount += 1;
+  return `id-${idCount}`;
+}
+
+/** Builds a program from typed notation. `changesByIndex` sets further fields of its elements. */
+export function buildTypedProgram(
+  notation: string,
+  overrides: Partial<Program> = {},
+  changesByIndex: Record<number, Partial<ProgramElement>> = {},
+): Program {
+  const program = buildProgram(overrides);
+  const elements = parseElements(catalog, notation, program.discipline, createTestId);
+  return { ...program, elements: elements.map((element, index) => ({ ...element, ...changesByIndex[index] })) };
+}
+
+/** Returns the notation of the entries in `partnerView`, separated by spaces. */
+export function formatProgram(program: Program, partnerView: Partner = 'both'): string {
+  return listEntries(program.elements, partnerView)
+    .map((entry) => formatEntry(catalog, entry.members))
+    .join(' ');
+}
