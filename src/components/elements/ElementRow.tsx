@@ -18,6 +18,9 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { getSignColor } from './getSignColor';
 
+/** A longer title, such as `SyTwW4+SyTwM3`, takes smaller type to fit a 320-point screen. */
+const MAX_LARGE_TITLE_LENGTH = 12;
+
 interface ElementRowProps {
   elementId: string;
   entryNumber: number;
@@ -69,7 +72,7 @@ export function ElementRow(props: ElementRowProps): ReactElement | null {
         <View style={layoutStyles.fill}>
           <View style={styles.titleRow}>
             <Text
-              variant="row"
+              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'control' : 'row'}
               weight="semibold"
               numberOfLines={1}
               adjustsFontSizeToFit
