@@ -7,7 +7,7 @@ import { HeroCard } from '../components/common/HeroCard';
 import { Section } from '../components/common/Section';
 import { StackScreen } from '../components/common/StackScreen';
 import { Text } from '../components/common/Text';
-import { CreditCard } from '../components/settings/CreditCard';
+import { DataCreditCard } from '../components/settings/DataCreditCard';
 import { CREDITS } from '../data/credits';
 import { spacing } from '../theme/tokens';
 
@@ -33,7 +33,7 @@ export function AboutScreen(): ReactElement {
       />
       <Section title="Data credits">
         {CREDITS.map((credit) => (
-          <CreditCard key={credit.title} credit={credit} />
+          <DataCreditCard key={credit.title} credit={credit} />
         ))}
       </Section>
     </StackScreen>

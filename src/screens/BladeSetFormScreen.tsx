@@ -11,6 +11,7 @@ import { FormTextField } from '../components/common/FormTextField';
 import { StackScreen } from '../components/common/StackScreen';
 import { Text } from '../components/common/Text';
 import { formStyles } from '../components/log/formStyles';
+import { RecoveredDraftBanner } from '../components/log/RecoveredDraftBanner';
 import { bladeSetDraftSchema, createBladeSetFormSchema } from '../domain/blades/formSchemas';
 import { DEFAULT_WARN_AT_PERCENT } from '../domain/log/types';
 import { useBladeSets } from '../hooks/blades/useBladeSets';
@@ -26,7 +27,7 @@ export function BladeSetFormScreen({ route }: StaticScreenProps<{ bladeSetId?: s
   const bladeSet = bladeSets.find(({ id }) => id === bladeSetId);
   const otherSets = bladeSets.filter(({ id }) => id !== bladeSetId);
 
-  const { form, hasUnsavedChanges, writeAndClose } = useStoredForm({
+  const { form, hasUnsavedChanges, isRecovered, writeAndClose } = useStoredForm({
     schema: createBladeSetFormSchema(otherSets.map(({ name }) => name)),
     defaultValues: {
       name: bladeSet?.name ?? '',
@@ -45,7 +46,7 @@ export function BladeSetFormScreen({ route }: StaticScreenProps<{ bladeSetId?: s
       `${details.name} saved`,
     ),
   );
-  const retireSet = (id: string) =>
+  const createRetireHandler = (id: string) =>
     handleSubmit((details) =>
       writeAndClose(() => dispatch(editBladeSet(id, { ...details, isRetired: true })), `${details.name} retired`),
     );
@@ -58,6 +59,7 @@ export function BladeSetFormScreen({ route }: StaticScreenProps<{ bladeSetId?: s
       title={bladeSet ? 'Edit blade set' : 'New blade set'}
       footer={<Button label="Save blade set" onPress={saveSet} />}
     >
+      {isRecovered && <RecoveredDraftBanner recordName="blade set" />}
       <Card style={formStyles.card}>
         <FormTextField
           control={control}
@@ -72,6 +74,7 @@ export function BladeSetFormScreen({ route }: StaticScreenProps<{ bladeSetId?: s
           label="Grind every"
           hint="The whole of each session counts."
           keyboardType="decimal-pad"
+          returnKeyType="done"
           selectTextOnFocus
           trailing={<Text color="secondaryText">hours</Text>}
         />
@@ -81,6 +84,7 @@ export function BladeSetFormScreen({ route }: StaticScreenProps<{ bladeSetId?: s
           label="Warn me at"
           hint="Leaves you time to book the sharpener. Enter 100 for no early warning."
           keyboardType="number-pad"
+          returnKeyType="done"
           selectTextOnFocus
           trailing={<Text color="secondaryText">% of the interval</Text>}
         />
@@ -88,7 +92,12 @@ export function BladeSetFormScreen({ route }: StaticScreenProps<{ bladeSetId?: s
       <ThresholdSummary intervalHours={intervalHours} warnAtPercent={warnAtPercent} />
       {bladeSet && !bladeSet.isRetired && (
         <FieldFrame label="Retire" isLabelHidden hint={retirementHint}>
-          <Button label="Retire this set" icon="archive-outline" variant="outlined" onPress={retireSet(bladeSet.id)} />
+          <Button
+            label="Retire this set"
+            icon="archive-outline"
+            variant="outlined"
+            onPress={createRetireHandler(bladeSet.id)}
+          />
         </FieldFrame>
       )}
       <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} message="This blade set has not been saved." />

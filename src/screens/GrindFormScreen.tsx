@@ -6,13 +6,13 @@ import { GrindPreview } from '../components/blades/GrindPreview';
 import { SameDayOrderField } from '../components/blades/SameDayOrderField';
 import { Button } from '../components/common/Button';
 import { Card } from '../components/common/Card';
-import { ConfirmDialog } from '../components/common/ConfirmDialog';
 import { DiscardGuard } from '../components/common/DiscardGuard';
 import { FormTextField } from '../components/common/FormTextField';
-import { IconButton } from '../components/common/IconButton';
 import { StackScreen } from '../components/common/StackScreen';
 import { DateField } from '../components/log/DateField';
+import { DeleteRecordButton } from '../components/log/DeleteRecordButton';
 import { formStyles } from '../components/log/formStyles';
+import { RecoveredDraftBanner } from '../components/log/RecoveredDraftBanner';
 import { createGrindFormSchema, grindDraftSchema } from '../domain/blades/formSchemas';
 import { useBladeSets } from '../hooks/blades/useBladeSets';
 import { useGrinds } from '../hooks/blades/useGrinds';
@@ -29,9 +29,8 @@ export function GrindFormScreen({ route }: StaticScreenProps<{ bladeSetId: strin
   const grinds = useGrinds(bladeSetId);
   // Read once, so that the screen keeps its content while it slides away after a deletion.
   const [grind] = useState(() => grinds.find(({ id }) => id === grindId));
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
-  const { form, hasUnsavedChanges, writeAndClose } = useStoredForm({
+  const { form, hasUnsavedChanges, isRecovered, writeAndClose } = useStoredForm({
     schema: createGrindFormSchema(today),
     defaultValues: {
       date: grind?.date ?? today,
@@ -53,16 +52,16 @@ export function GrindFormScreen({ route }: StaticScreenProps<{ bladeSetId: strin
       title={grind ? 'Edit grind' : 'Record grind'}
       actions={
         grind && (
-          <IconButton
-            icon="trash-outline"
-            label="Delete grind"
-            color="error"
-            onPress={() => setIsConfirmingDeletion(true)}
+          <DeleteRecordButton
+            recordName="grind"
+            consequence="The hours on these blades will be counted again without it."
+            onDelete={() => writeAndClose(() => dispatch(removeGrind(grind.id)), 'Grind deleted')}
           />
         )
       }
       footer={<Button label="Save grind" onPress={saveGrind} />}
     >
+      {isRecovered && <RecoveredDraftBanner recordName="grind" />}
       <Card style={formStyles.card}>
         <Controller
           control={control}
@@ -85,19 +84,6 @@ export function GrindFormScreen({ route }: StaticScreenProps<{ bladeSetId: strin
         />
       </Card>
       {bladeSet && <GrindPreview bladeSet={bladeSet} editedGrind={grind} date={date} sameDayOrder={sameDayOrder} />}
-      {grind && isConfirmingDeletion && (
-        <ConfirmDialog
-          title="Delete this grind?"
-          message="The hours on these blades will be counted again without it. This cannot be undone."
-          confirmLabel="Delete"
-          isDestructive
-          onCancel={() => setIsConfirmingDeletion(false)}
-          onConfirm={() => {
-            setIsConfirmingDeletion(false);
-            writeAndClose(() => dispatch(removeGrind(grind.id)), 'Grind deleted');
-          }}
-        />
-      )}
       <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} message="This grind has not been saved." />
     </StackScreen>
   );

@@ -1,24 +1,23 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
 import { Card } from '../components/common/Card';
-import { ConfirmDialog } from '../components/common/ConfirmDialog';
 import { FormTextField } from '../components/common/FormTextField';
-import { IconButton } from '../components/common/IconButton';
 import { StackScreen } from '../components/common/StackScreen';
 import { Text } from '../components/common/Text';
 import { ActivityFields } from '../components/log/ActivityFields';
 import { BladeSetField } from '../components/log/BladeSetField';
 import { DateField } from '../components/log/DateField';
+import { DeleteRecordButton } from '../components/log/DeleteRecordButton';
 import { formStyles } from '../components/log/formStyles';
+import { RecoveredDraftBanner } from '../components/log/RecoveredDraftBanner';
 import { RinkField } from '../components/log/RinkField';
 import { SessionDiscardGuard } from '../components/log/SessionDiscardGuard';
 import { SessionTimeFields } from '../components/log/SessionTimeFields';
 import { SessionTypeField } from '../components/log/SessionTypeField';
-import { useWriteAndClose } from '../hooks/blades/useWriteAndClose';
+import { useWriteAndClose } from '../hooks/common/useWriteAndClose';
 import { useSessionForm } from '../hooks/log/useSessionForm';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { removeSession, saveSession } from '../state/logSessionThunks';
@@ -29,7 +28,6 @@ export function SessionFormScreen({ route }: StaticScreenProps<{ sessionId?: str
   const { isWritten, writeAndClose } = useWriteAndClose();
   const currencySymbol = useAppSelector((state) => state.settings.currencySymbol);
   const { form, baselineValues, bladeSets, isRecovered, selectSessionType, enterText } = useSessionForm(sessionId);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { control } = form;
 
   const submitSession = form.handleSubmit((details) =>
@@ -41,19 +39,16 @@ export function SessionFormScreen({ route }: StaticScreenProps<{ sessionId?: str
       title={sessionId === undefined ? 'New session' : 'Edit session'}
       actions={
         sessionId !== undefined && (
-          <IconButton
-            icon="trash-outline"
-            color="error"
-            label="Delete session"
-            onPress={() => setIsConfirmingDeletion(true)}
+          <DeleteRecordButton
+            recordName="session"
+            consequence="Its time, cost and activities will leave your log."
+            onDelete={() => writeAndClose(() => dispatch(removeSession(sessionId)), 'Session deleted')}
           />
         )
       }
       footer={<Button label="Save session" onPress={submitSession} />}
     >
-      {isRecovered && (
-        <Banner icon="refresh-outline" title="Your unsaved session is back" message="Check it, then save." />
-      )}
+      {isRecovered && <RecoveredDraftBanner recordName="session" />}
       <Card style={formStyles.card}>
         <Controller
           control={control}
@@ -84,19 +79,6 @@ export function SessionFormScreen({ route }: StaticScreenProps<{ sessionId?: str
       </Card>
       <ActivityFields form={form} />
       {!isWritten && <SessionDiscardGuard control={control} baselineValues={baselineValues} />}
-      {sessionId !== undefined && isConfirmingDeletion && (
-        <ConfirmDialog
-          title="Delete this session?"
-          message="Its time, cost and activities will leave your log. This cannot be undone."
-          confirmLabel="Delete"
-          isDestructive
-          onCancel={() => setIsConfirmingDeletion(false)}
-          onConfirm={() => {
-            setIsConfirmingDeletion(false);
-            writeAndClose(() => dispatch(removeSession(sessionId)), 'Session deleted');
-          }}
-        />
-      )}
     </StackScreen>
   );
 }

@@ -2,6 +2,7 @@ import { lruMemoize } from '@reduxjs/toolkit';
 
 import type { BladeWear } from '../domain/blades/bladeWear';
 import type { BladeSetDetails, GrindDetails } from '../domain/blades/formSchemas';
+import { getNextSortIndex } from '../domain/log/sortIndex';
 import type { BladeSet } from '../domain/log/types';
 import type { Database } from '../services/database/database';
 import { insertBladeSets, listBladeSets, updateBladeSet } from '../services/database/repositories/bladeSetRepository';
@@ -22,7 +23,7 @@ export function readWearList(today: string): AppThunk<BladeWear[]> {
 
 export function addBladeSet(details: BladeSetDetails): AppThunk {
   return (dispatch, _getState, { database, services }) => {
-    const sortIndex = (listBladeSets(database).at(-1)?.sortIndex ?? -1) + 1;
+    const sortIndex = getNextSortIndex(listBladeSets(database));
     insertBladeSets(database, [
       { ...details, id: services.createId(), notifiedState: 'none', isRetired: false, sortIndex },
     ]);

@@ -1,4 +1,5 @@
 import { parseTypeName } from '../domain/log/logTypes';
+import { getNextSortIndex } from '../domain/log/sortIndex';
 import type { LogType, TypeKind } from '../domain/log/types';
 import {
   countTypeUses,
@@ -17,7 +18,7 @@ export function addLogType(kind: TypeKind, nameText: string): AppThunk<string> {
     const types = listTypes(database, kind);
     const name = parseTypeName(nameText, types);
     const id = services.createId();
-    insertTypes(database, kind, [{ id, name, lastUsedAt: null, sortIndex: (types.at(-1)?.sortIndex ?? -1) + 1 }]);
+    insertTypes(database, kind, [{ id, name, lastUsedAt: null, sortIndex: getNextSortIndex(types) }]);
     dispatch(invalidateLog());
     return id;
   };

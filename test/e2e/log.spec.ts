@@ -27,6 +27,28 @@ test('sets the date of a session from the calendar', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Date, Sun 28 Mar 2027' })).toBeVisible();
 });
 
+test('opens the year list at the year of the date', async ({ page }) => {
+  await page.clock.setFixedTime(new Date(2027, 2, 15, 12));
+  await openPreview(page);
+  await tap(page, /^Log/, 'tab');
+  await tap(page, 'Log session');
+  await tap(page, /^Date, /);
+
+  await tap(page, 'March 2027');
+
+  await expect(page.getByRole('button', { name: '2027', exact: true })).toBeInViewport();
+});
+
+test('moves from Start to End with the return key', async ({ page }) => {
+  await openPreview(page);
+  await tap(page, /^Log/, 'tab');
+  await tap(page, 'Log session');
+
+  await page.getByRole('textbox', { name: 'Start' }).press('Enter');
+
+  await expect(page.getByRole('textbox', { name: 'End' })).toBeFocused();
+});
+
 test('loads earlier months as the history scrolls', async ({ page }) => {
   await page.clock.setFixedTime(new Date(2027, 2, 15, 12));
   await openPreview(page, 'sample');

@@ -67,6 +67,31 @@ describe('blade sets and grinds', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('7/16 hollow');
   });
 
+  test('says that a grind form holds a recovered draft', async () => {
+    await renderBlades(({ database }) => {
+      const draft = { date: '2027-02-01', sameDayOrder: 'recorded', note: '' };
+      writeDraft(database, `grind:${listBladeSets(database)[0].id}`, draft);
+    });
+
+    await press('Record grind for My skates');
+
+    expect(screen.getByText('Your unsaved grind is back')).toBeVisible();
+  });
+
+  test('shows no hours for a grind that has no logged skating before it', async () => {
+    await renderBlades(({ database }) => storeGrind(database));
+
+    expect(screen.getByRole('button', { name: 'Grind on 15 Mar 2027' })).not.toHaveTextContent(/after/);
+  });
+
+  test.each(['Grind every', 'Warn me at'])('gives the keypad of "%s" a return key', async (label) => {
+    await renderBlades();
+
+    await press('Edit My skates');
+
+    expect(screen.getByLabelText(label)).toHaveProp('returnKeyType', 'done');
+  });
+
   test('keeps the form open when the write fails', async () => {
     const { services } = await renderBlades();
     await press('Record grind for My skates');
@@ -135,12 +160,20 @@ describe('blade sets and grinds', () => {
     expect(readAllGrinds(database).map(({ note }) => note)).toEqual(['Too deep', '', '', '']);
   });
 
-  test('offers a way back to an active set after the only one is retired', async () => {
+  test('offers to add a set after the only one is retired', async () => {
+    await renderBlades();
+
+    await press('Edit My skates');
+    await press('Retire this set');
+
+    expect(screen.getByRole('button', { name: 'Add a blade set' })).toBeVisible();
+  });
+
+  test('brings back a retired set', async () => {
     const { database } = await renderBlades();
 
     await press('Edit My skates');
     await press('Retire this set');
-    expect(screen.getByRole('button', { name: 'Add a blade set' })).toBeVisible();
     await press('Bring back My skates');
 
     expect(listBladeSets(database)).toMatchObject([{ isRetired: false }]);
@@ -231,6 +264,17 @@ describe('alerts', () => {
   test('opens Blades from another screen when a notification is tapped', async () => {
     const { services } = await renderApp();
     await press('Create a program');
+
+    await act(async () => services.notifications.emitTap());
+
+    expect(await screen.findByRole('tab', { name: 'Blades', selected: true })).toBeVisible();
+  });
+
+  test('opens Blades again for a second notification', async () => {
+    const { services } = await renderApp();
+    await act(async () => services.notifications.emitTap());
+    await press('Stats', 'tab');
+    await press('Programs', 'tab');
 
     await act(async () => services.notifications.emitTap());
 

@@ -166,6 +166,18 @@ test('saves the open form after the unused type of its activity is deleted', asy
   ]);
 });
 
+test('names the replacement before deleting a type that only the open form uses', async () => {
+  await renderLog();
+  await press('Log session');
+  await press('Add activity');
+  await press('Spins', 'radio');
+  await press('Add activity');
+
+  await press('Delete Spins');
+
+  expect(screen.getByText(/This session will have “Jumps” instead/)).toBeOnTheScreen();
+});
+
 test('remembers the order of the type picker after a restart', async () => {
   const { services } = await renderLog();
   await press('Log session');

@@ -64,11 +64,17 @@ test('prompts for notifications while the system still can', async () => {
   expect(screen.getByRole('button', { name: 'Notifications, On' })).toBeVisible();
 });
 
-test('links a denied permission to the system settings and rereads it on return', async () => {
+test('links a denied permission to the system settings', async () => {
   const { services } = await renderSettings('denied');
 
   await press('Notifications, Off');
+
   expect(services.systemSettings.openedPages).toEqual(['notifications']);
+});
+
+test('rereads the permission on returning to the foreground', async () => {
+  const { services } = await renderSettings('denied');
+
   services.notifications.permission = 'granted';
   await setAppState('active');
 

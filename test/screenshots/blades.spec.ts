@@ -1,3 +1,4 @@
+import { fillField } from '../browser/fields';
 import { captureScreen, expect, openPreview, tap, test } from '../browser/preview';
 
 const LONG_NAME = 'Second-hand free skates with the new blades, fitted in March';
@@ -6,10 +7,6 @@ async function openBlades(page, dataSet) {
   await openPreview(page, dataSet);
   await tap(page, /^Log/, 'tab');
   await tap(page, 'Blades', 'tab');
-}
-
-async function fillField(page, name, text) {
-  await page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
 async function waitForToastToClose(page, message) {

@@ -1,11 +1,8 @@
+import { fillField } from '../browser/fields';
 import { captureScreen, expect, openPreview, tap, test } from '../browser/preview';
 
 const SEARCH_LABEL = 'Search notes, rinks and types';
 const LONG_NAME = 'Early morning figures and field moves patch for adult squads';
-
-function fillField(page, name, text) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
 
 test('the history and stats of a filled log', async ({ page }) => {
   await openPreview(page, 'sample');
@@ -79,6 +76,7 @@ test('the session form and the type picker', async ({ page }) => {
 test('an empty log and its first session', async ({ page }) => {
   await openPreview(page);
   await tap(page, /^Log/, 'tab');
+  await expect(page.getByRole('button', { name: 'Log session' })).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'log-empty');
   await tap(page, 'Stats', 'tab');
   await captureScreen(page, 'log-stats-empty');

@@ -1,8 +1,7 @@
 import { addCalendarDays } from '../../src/domain/log/calendar';
 import { parseSearchTerms } from '../../src/domain/log/search';
-import { listBladeSets } from '../../src/services/database/repositories/bladeSetRepository';
-import { insertGrinds } from '../../src/services/database/repositories/grindRepository';
 import { createHistoryReader, HISTORY_PAGE_SIZE } from '../../src/services/database/repositories/historyRepository';
+import { storeGrind } from '../builders/bladeBuilders';
 import { buildActivity, getTypeId, storeSession } from '../builders/logBuilders';
 import { createTestStore } from '../harness/createTestStore';
 
@@ -25,11 +24,6 @@ function listRecords(query, costRange) {
 
 function listIds(query, costRange) {
   return listRecords(query, costRange).map((record) => record.id);
-}
-
-function storeGrind(id, date, note) {
-  const [{ id: bladeSetId }] = listBladeSets(database);
-  insertGrinds(database, [{ id, bladeSetId, date, sameDayOrder: 'recorded', recordIndex: 0, note }]);
 }
 
 describe('by date', () => {
@@ -84,7 +78,7 @@ describe('search', () => {
       id: 'target',
       sessionTypeId: getTypeId(database, 'session', 'Lesson'),
       rink: 'Patinoire Étoile',
-      note: 'Coach’s drill: 100% of free_leg',
+      note: 'Coach’s drill: 100% of free_leg \\ knee',
       activities: [buildActivity({ activityTypeId: getTypeId(database, 'activity', 'Spins'), note: 'Camel entry' })],
     });
   });
@@ -97,6 +91,7 @@ describe('search', () => {
     ['an activity type', 'spins'],
     ['words from several fields', ' camel  lesson étoile '],
     ['a per cent sign as text', '%'],
+    ['a backslash as text', '\\'],
     ['an underscore as text', '_'],
     ['a straight apostrophe for a curly one', "coach's"],
   ])('matches %s', (_description, query) => {
@@ -116,9 +111,9 @@ describe('search', () => {
   });
 
   test('lists matching grinds among the sessions by date', () => {
-    storeGrind('earlier', '2027-03-01', 'Before the drill');
-    storeGrind('later', '2027-03-20', 'DRILL marks removed');
-    storeGrind('unrelated', '2027-03-21', 'Deep hollow');
+    storeGrind(database, { id: 'earlier', date: '2027-03-01', note: 'Before the drill' });
+    storeGrind(database, { id: 'later', date: '2027-03-20', note: 'DRILL marks removed' });
+    storeGrind(database, { id: 'unrelated', date: '2027-03-21', note: 'Deep hollow' });
 
     expect(listIds('drill')).toEqual(['later', 'target', 'earlier']);
   });
@@ -127,7 +122,7 @@ describe('search', () => {
     for (let index = 1; index <= HISTORY_PAGE_SIZE + 5; index += 1) {
       const date = addCalendarDays('2027-03-15', -index);
       storeSession(database, { date, note: 'skid' });
-      storeGrind(`grind-${index}`, date, 'skid');
+      storeGrind(database, { id: `grind-${index}`, date, note: 'skid' });
     }
     const readHistory = createReader('skid');
     const firstItems = readHistory(1).items;

@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import type { BladeWear } from '../../domain/blades/bladeWear';
 import type { BladeSet } from '../../domain/log/types';
 import { formatCount } from '../../domain/text/formatCount';
-import { useGrindHistory } from '../../hooks/blades/useGrinds';
+import { useGrindHistory } from '../../hooks/blades/useGrindHistory';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { GrindDetails } from '../../domain/blades/formSchemas';
 import type { BladeSet, Grind } from '../../domain/log/types';
-import { useWearPreview } from '../../hooks/blades/useGrinds';
+import { useWearPreview } from '../../hooks/blades/useWearPreview';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { BladeSetHeading } from './BladeSetHeading';

@@ -21,10 +21,11 @@ export function GrindRow({ entry: { grind, minutesBefore }, hasDivider, onPress 
   const { colors } = useTheme();
   const dateText = formatDate(grind.date);
   const hours = formatHours(minutesBefore);
+  const hasHours = minutesBefore > 0;
 
   return (
     <Touchable
-      aria-label={`Grind on ${dateText}, after ${hours} hours`}
+      aria-label={hasHours ? `Grind on ${dateText}, after ${hours} hours` : `Grind on ${dateText}`}
       accessibilityHint={grind.note}
       onPress={() => onPress(grind.id)}
       style={[styles.row, hasDivider && styles.divider, { borderColor: colors.border }]}
@@ -37,9 +38,11 @@ export function GrindRow({ entry: { grind, minutesBefore }, hasDivider, onPress 
           </Text>
         )}
       </View>
-      <Text variant="secondary" isFigure>
-        after {hours} h
-      </Text>
+      {hasHours && (
+        <Text variant="secondary" isFigure>
+          after {hours} h
+        </Text>
+      )}
       <Icon name="chevron-forward" size={16} color="secondaryText" />
     </Touchable>
   );

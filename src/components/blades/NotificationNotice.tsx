@@ -12,7 +12,7 @@ export function NotificationNotice(): ReactElement | null {
     <Banner
       icon="notifications-off-outline"
       title="Notifications are off"
-      message="Sharpening reminders only show in the Log tab."
+      message="Reminders only show in the Log."
       action={{ label: permission === 'askable' ? 'Turn on' : 'Open settings', onPress: changePermission }}
     />
   );

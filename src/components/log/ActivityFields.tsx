@@ -88,6 +88,7 @@ export function ActivityFields({ form }: { form: SessionFormMethods }): ReactEle
         kind="activity"
         isVisible={pickerIndex !== null}
         selectedId={pickerIndex === null ? undefined : typeIds.at(pickerIndex)}
+        formTypeIds={typeIds}
         onClose={() => setPickerIndex(null)}
         onSelect={selectType}
         onRemove={replaceType}
@@ -100,5 +101,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
   row: { gap: spacing.sm },
   typeField: { flex: 3 },
-  minutesField: { flex: 2 },
+  minutesField: { flex: 2, minWidth: 116 },
 });

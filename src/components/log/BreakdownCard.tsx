@@ -7,7 +7,7 @@ import { layoutStyles } from '../common/layoutStyles';
 import { ProgressBar } from '../common/ProgressBar';
 import { Text } from '../common/Text';
 
-export interface BreakdownRow {
+interface BreakdownRow {
   name: string;
   detail?: string;
   valueText: string;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type DateRange, formatRange, getPeriodRange, isSameRange } from '../../domain/log/calendar';
 import { useToday } from '../../hooks/common/useToday';
@@ -12,6 +12,8 @@ import { ChipStrip } from './ChipStrip';
 import { DateField } from './DateField';
 
 const DATE_PATTERN = 'd MMM yyyy';
+/** Fits the longest date at the default text size. Narrower fields wrap into a column. */
+const MIN_DATE_FIELD_WIDTH = 144;
 
 interface CostRangeControlsProps {
   range: DateRange;
@@ -21,6 +23,7 @@ interface CostRangeControlsProps {
 /** Chooses an inclusive date range. Moving one end past the other takes the other with it. */
 export function CostRangeControls({ range, onChange }: CostRangeControlsProps): ReactElement {
   const today = useToday();
+  const dateFieldStyle = { flexGrow: 1, flexBasis: MIN_DATE_FIELD_WIDTH * useWindowDimensions().fontScale };
   const { firstDate, lastDate } = range;
   const shortcuts = [
     { label: 'This month', shortcutRange: getPeriodRange('month', today) },
@@ -53,14 +56,14 @@ export function CostRangeControls({ range, onChange }: CostRangeControlsProps): 
           pattern={DATE_PATTERN}
           value={firstDate}
           onChange={(date) => onChange({ firstDate: date, lastDate: date > lastDate ? date : lastDate })}
-          style={styles.dateField}
+          style={dateFieldStyle}
         />
         <DateField
           label="To"
           pattern={DATE_PATTERN}
           value={lastDate}
           onChange={(date) => onChange({ firstDate: date < firstDate ? date : firstDate, lastDate: date })}
-          style={styles.dateField}
+          style={dateFieldStyle}
         />
       </View>
       <ChipStrip>
@@ -82,5 +85,4 @@ const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.md },
   title: { flex: 1, textAlign: 'center' },
   dates: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  dateField: { flexGrow: 1, flexBasis: 144 },
 });

@@ -1,15 +1,18 @@
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { type MD3Theme, ThemeProvider } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 
 import { useTheme } from '../../context/ThemeContext';
 import { parseCalendarDate, toCalendarDate } from '../../domain/log/calendar';
+import { useToday } from '../../hooks/common/useToday';
 import { spacing, typography } from '../../theme/tokens';
 
 const LOCALE = 'en-GB';
 /** The calendar's header and six weeks. */
 const CALENDAR_HEIGHT = 436;
+/** The year list scrolls only as far as its rendered rows, so it must be short enough to render at once. */
+const YEAR_MARGIN = 10;
 
 registerTranslation(LOCALE, enGB);
 
@@ -38,23 +41,28 @@ function createCalendarTheme(paper: MD3Theme): MD3Theme {
 export function MonthCalendar({ value, maxDate, onSelect }: MonthCalendarProps): ReactElement {
   const { paper } = useTheme();
   const calendarTheme = useMemo(() => createCalendarTheme(paper), [paper]);
+  const years = [value, useToday()].map((date) => parseCalendarDate(date).getFullYear());
 
   return (
-    <View style={styles.calendar}>
+    // The year list is a vertical `FlatList`, for which React Native logs an error when the nearest scroll view is vertical.
+    <ScrollView horizontal scrollEnabled={false} style={styles.calendar} contentContainerStyle={styles.content}>
       <ThemeProvider theme={calendarTheme}>
         <Calendar
           locale={LOCALE}
           mode="single"
           startWeekOnMonday
+          startYear={Math.min(...years) - YEAR_MARGIN}
+          endYear={Math.max(...years) + YEAR_MARGIN}
           date={parseCalendarDate(value)}
           validRange={maxDate === undefined ? undefined : { endDate: parseCalendarDate(maxDate) }}
           onChange={({ date }: { date?: Date }) => date && onSelect(toCalendarDate(date))}
         />
       </ThemeProvider>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   calendar: { height: CALENDAR_HEIGHT, marginHorizontal: -spacing.lg, marginVertical: -spacing.md },
+  content: { width: '100%' },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { suggestRinks } from '../../domain/log/sessionFormValues';
+import { suggestRinks } from '../../domain/log/suggestRinks';
 import { useRinks } from '../../hooks/log/useRinks';
 import type { SessionFormControl } from '../../hooks/log/useSessionForm';
 import { Chip } from '../common/Chip';

@@ -50,7 +50,7 @@ export function SessionTimeFields({ form, onSelectEndTime }: SessionTimeFieldsPr
     <Card style={formStyles.card}>
       <View style={formStyles.fieldWithChips}>
         <View style={formStyles.fieldRow}>
-          <TimeField form={form} name="startTime" label="Start" />
+          <TimeField form={form} name="startTime" label="Start" nextName="endTime" />
           <TimeField form={form} name="endTime" label="End" />
         </View>
         <View style={styles.lengths}>

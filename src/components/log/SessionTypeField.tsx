@@ -43,6 +43,7 @@ export function SessionTypeField({ control, onSelect }: SessionTypeFieldProps): 
         kind="session"
         isVisible={isPickerOpen}
         selectedId={field.value}
+        formTypeIds={[field.value]}
         onClose={() => setIsPickerOpen(false)}
         onSelect={onSelect}
         onRemove={(removedId, replacementId) => removedId === field.value && field.onChange(replacementId)}

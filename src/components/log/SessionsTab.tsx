@@ -2,15 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { getPeriodRange } from '../../domain/log/calendar';
+import { type DateRange, getPeriodRange } from '../../domain/log/calendar';
 import { parseSearchTerms } from '../../domain/log/search';
 import { useToday } from '../../hooks/common/useToday';
-import { useWindowLayout } from '../../hooks/common/useWindowLayout';
 import { useHistory } from '../../hooks/log/useHistory';
 import { spacing } from '../../theme/tokens';
-import { EmptyState } from '../common/EmptyState';
+import { CardSeparator } from '../common/CardSeparator';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../common/FloatingButton';
-import { Illustration } from '../common/Illustration';
 import { layoutStyles } from '../common/layoutStyles';
 import { SearchField } from '../common/SearchField';
 import { type Option, SegmentedControl } from '../common/SegmentedControl';
@@ -18,6 +16,7 @@ import { Text } from '../common/Text';
 import { CostRangeControls } from './CostRangeControls';
 import { CostSummary } from './CostSummary';
 import { HistoryRow } from './HistoryRow';
+import { LogEmptyState } from './LogEmptyState';
 
 type HistoryMode = 'date' | 'cost';
 
@@ -26,18 +25,14 @@ const MODE_OPTIONS: Option<HistoryMode>[] = [
   { value: 'cost', label: 'By cost' },
 ];
 
-function RowSeparator(): ReactElement {
-  return <View style={styles.separator} />;
-}
-
 /** The session history. `banner` appears above the search field. */
 export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
-  const { isShort } = useWindowLayout();
   const [query, setQuery] = useState('');
   const [mode, setMode] = useState<HistoryMode>('date');
-  const [range, setRange] = useState(() => getPeriodRange('month', today));
+  const [chosenRange, setChosenRange] = useState<DateRange | null>(null);
+  const range = useMemo(() => chosenRange ?? getPeriodRange('month', today), [chosenRange, today]);
   const deferredQuery = useDeferredValue(query);
   const filter = useMemo(
     () => ({ terms: parseSearchTerms(deferredQuery), costRange: mode === 'cost' ? range : null }),
@@ -46,8 +41,8 @@ export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
   const { items, loadNextPage } = useHistory(filter);
   const isSearch = filter.terms.length > 0;
   const isLogEmpty = items.length === 0 && mode === 'date' && !isSearch;
-  // In a short window, the empty state's own button would be out of view.
-  const hasFloatingButton = mode === 'date' && (items.length > 0 || (isLogEmpty && isShort));
+  // A session logged from a filtered list could be missing from that list once saved.
+  const hasFloatingButton = mode === 'date' && !isSearch && !isLogEmpty;
   const logAction = { label: 'Log session', onPress: () => navigation.navigate('SessionForm', {}) };
 
   function renderEmptyList(): ReactElement {
@@ -62,8 +57,8 @@ export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
     }
     if (isSearch) {
       return (
-        <EmptyState
-          illustration={<Illustration icon="search-outline" />}
+        <LogEmptyState
+          icon="search-outline"
           title="Nothing found"
           message={`No note, rink or type matches “${deferredQuery.trim()}”.`}
           action={{ label: 'Show all sessions', onPress: () => setQuery('') }}
@@ -71,11 +66,11 @@ export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
       );
     }
     return (
-      <EmptyState
-        illustration={<Illustration icon="calendar-outline" />}
+      <LogEmptyState
+        icon="calendar-outline"
         title="No sessions yet"
         message="Log your time on the ice to follow your hours, costs and blade wear."
-        action={hasFloatingButton ? undefined : { ...logAction, icon: 'add' }}
+        action={{ ...logAction, icon: 'add' }}
       />
     );
   }
@@ -89,7 +84,7 @@ export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             {banner}
-            <SearchField label="Search notes, rinks and types" value={query} onChangeText={setQuery} />
+            {!isLogEmpty && <SearchField label="Search notes, rinks and types" value={query} onChangeText={setQuery} />}
             {!isLogEmpty && (
               <SegmentedControl<HistoryMode>
                 label="History mode"
@@ -98,11 +93,11 @@ export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
                 onChange={setMode}
               />
             )}
-            {mode === 'cost' && <CostRangeControls range={range} onChange={setRange} />}
+            {mode === 'cost' && <CostRangeControls range={range} onChange={setChosenRange} />}
             {mode === 'cost' && <CostSummary range={range} terms={filter.terms} />}
           </View>
         }
-        ItemSeparatorComponent={RowSeparator}
+        ItemSeparatorComponent={CardSeparator}
         ListEmptyComponent={renderEmptyList()}
         onEndReached={loadNextPage}
         windowSize={7}
@@ -121,7 +116,6 @@ export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   // A virtualised list measures cells but not the gaps between them, so the spacing belongs to the cells.
   list: { gap: 0 },
-  separator: { height: spacing.md },
   header: { gap: spacing.md, paddingBottom: spacing.md },
   clearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   emptyRange: { textAlign: 'center', paddingVertical: spacing.sm },

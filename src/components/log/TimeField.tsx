@@ -10,10 +10,12 @@ interface TimeFieldProps {
   form: SessionFormMethods;
   name: 'startTime' | 'endTime';
   label: string;
+  /** The field that the return key focuses. Without one, the key closes the keypad. */
+  nextName?: 'endTime';
 }
 
 /** Takes a time from the numeric keypad, and rewrites it as HH:mm on losing focus. */
-export function TimeField({ form, name, label }: TimeFieldProps): ReactElement {
+export function TimeField({ form, name, label, nextName }: TimeFieldProps): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name });
   const { ref, value, onChange, onBlur } = field;
 
@@ -28,7 +30,9 @@ export function TimeField({ form, name, label }: TimeFieldProps): ReactElement {
       label={label}
       placeholder="hh:mm"
       keyboardType="decimal-pad"
-      returnKeyType="done"
+      returnKeyType={nextName ? 'next' : 'done'}
+      submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
+      onSubmitEditing={nextName && (() => form.setFocus(nextName))}
       selectTextOnFocus
       value={value}
       error={fieldState.error?.message}

@@ -25,12 +25,14 @@ const ORDER_OPTIONS: Option<TypeOrder>[] = [
 interface TypeListProps {
   kind: TypeKind;
   selectedId: string | undefined;
+  /** Every type of this kind that the open form refers to. */
+  formTypeIds: string[];
   onSelect(typeId: string): void;
   /** Called after a deletion or merge, so that an open form can replace its references to `removedId`. */
   onRemove(removedId: string, replacementId: string): void;
 }
 
-function TypeList({ kind, selectedId, onSelect, onRemove }: TypeListProps): ReactElement {
+function TypeList({ kind, selectedId, formTypeIds, onSelect, onRemove }: TypeListProps): ReactElement {
   const dispatch = useAppDispatch();
   const { tryAction, showMessage } = useMessages();
   const order = useAppSelector((state) => state.settings[ORDER_SETTINGS[kind]]);
@@ -92,6 +94,7 @@ function TypeList({ kind, selectedId, onSelect, onRemove }: TypeListProps): Reac
           kind={kind}
           type={typeToRemove}
           otherTypes={types.filter((type) => type.id !== typeToRemove.id)}
+          isInOpenForm={formTypeIds.includes(typeToRemove.id)}
           onRemove={(replacementId) => {
             setTypeToRemove(null);
             onRemove(typeToRemove.id, replacementId);

@@ -22,18 +22,14 @@ interface TypeRemovalDialogProps {
   type: LogType;
   /** At least one. The first replaces an unused type in the open form. */
   otherTypes: LogType[];
+  isInOpenForm: boolean;
   onRemove(replacementId: string): void;
   onCancel(): void;
 }
 
 /** Confirms the deletion of an unused type. For a type in use, it refuses and offers a merge. */
-export function TypeRemovalDialog({
-  kind,
-  type,
-  otherTypes,
-  onRemove,
-  onCancel,
-}: TypeRemovalDialogProps): ReactElement {
+export function TypeRemovalDialog(props: TypeRemovalDialogProps): ReactElement {
+  const { kind, type, otherTypes, isInOpenForm, onRemove, onCancel } = props;
   const dispatch = useAppDispatch();
   const { tryAction, showMessage } = useMessages();
   const [useCount] = useState(() => dispatch(countLogTypeUses(kind, type.id)));
@@ -56,10 +52,11 @@ export function TypeRemovalDialog({
   }
 
   if (useCount === 0) {
+    const replacementText = isInOpenForm ? ` This session will have “${otherTypes[0].name}” instead.` : '';
     return (
       <ConfirmDialog
         title={`Delete “${type.name}”?`}
-        message="Nothing saved in your log uses it."
+        message={`Nothing saved in your log uses it.${replacementText}`}
         confirmLabel="Delete"
         isDestructive
         onConfirm={confirmDeletion}

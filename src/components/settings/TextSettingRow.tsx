@@ -1,13 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { useMessages } from '../../hooks/common/useMessages';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { updateSettings } from '../../state/slices/settingsSlice';
-import { spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { FormTextField } from '../common/FormTextField';
@@ -16,6 +14,7 @@ import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import type { TextFieldProps } from '../common/TextField';
+import { ChipRow } from '../log/ChipRow';
 
 export interface TextSetting {
   key: 'currencySymbol' | 'defaultBladeIntervalHours';
@@ -47,7 +46,7 @@ function TextSettingForm({ setting, value, onSave }: TextSettingFormProps): Reac
   return (
     <>
       <Text color="secondaryText">{setting.explanation}</Text>
-      <View style={styles.suggestions}>
+      <ChipRow>
         {setting.suggestions.map((suggestion) => (
           <Chip
             key={suggestion}
@@ -56,12 +55,13 @@ function TextSettingForm({ setting, value, onSave }: TextSettingFormProps): Reac
             onPress={() => onSave(suggestion)}
           />
         ))}
-      </View>
+      </ChipRow>
       <FormTextField
         {...setting.fieldProps}
         control={control}
         name="text"
         autoCorrect={false}
+        returnKeyType="done"
         selectTextOnFocus
         onSubmitEditing={submitText}
       />
@@ -97,7 +97,3 @@ export function TextSettingRow({ setting }: { setting: TextSetting }): ReactElem
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

@@ -85,6 +85,13 @@ export function PeriodBar(props: PeriodBarProps): ReactElement {
 
 const styles = StyleSheet.create({
   column: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs, borderRadius: radii.input },
-  plot: { height: MAX_BAR_HEIGHT + spacing.xl, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
+  // Touches go to the column, not to the native SVG view.
+  plot: {
+    pointerEvents: 'none',
+    height: MAX_BAR_HEIGHT + spacing.xl,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
   axisLabel: { fontSize: 11 },
 });

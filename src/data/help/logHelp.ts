@@ -6,7 +6,7 @@ export const LOG_HELP: HelpTopic = {
     {
       icon: 'add-circle-outline',
       title: 'Log a session',
-      text: 'The form starts as a copy of your last session, dated today. Tap a type to fill in its usual times, rink, cost and blades. Tap a session in the list to change or delete it.',
+      text: 'The form starts with today’s date and the type, times, rink, cost and blades of your last session. Tap another type to fill in its usual ones. Tap a session in the list to change or delete it.',
     },
     {
       icon: 'time-outline',

@@ -1,7 +1,7 @@
 import Decimal from 'decimal.js';
 import { z } from 'zod';
 
-import { MAX_LOG_NOTE_LENGTH } from '../log/limits';
+import { noteSchema } from '../log/textSchemas';
 import { BLADE_STATES, type BladeSet, type Grind, SAME_DAY_ORDERS } from '../log/types';
 
 const MAX_BLADE_SET_NAME_LENGTH = 60;
@@ -39,5 +39,5 @@ export const grindSchema = z.object({
   date: z.iso.date(),
   sameDayOrder: z.enum(SAME_DAY_ORDERS),
   recordIndex: z.int().nonnegative(),
-  note: z.string().trim().max(MAX_LOG_NOTE_LENGTH, `Shorten the note to ${MAX_LOG_NOTE_LENGTH} characters`),
+  note: noteSchema,
 }) satisfies z.ZodType<Grind>;

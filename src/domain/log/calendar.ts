@@ -2,6 +2,7 @@ import {
   addDays,
   addMonths,
   addWeeks,
+  addYears,
   endOfISOWeek,
   endOfMonth,
   endOfYear,
@@ -10,7 +11,6 @@ import {
   startOfISOWeek,
   startOfMonth,
   startOfYear,
-  addYears,
 } from 'date-fns';
 
 // A calendar date is a yyyy-MM-dd string with no time zone. Comparing two as strings orders them.
@@ -47,6 +47,11 @@ export function formatDate(date: string, pattern = 'd MMM yyyy'): string {
 /** Formats `date` as "12 Dec", with the year when it differs from that of `today`. */
 export function formatShortDate(date: string, today: string): string {
   return date.slice(0, 4) === today.slice(0, 4) ? formatDate(date, 'd MMM') : formatDate(date);
+}
+
+/** Formats `date` for a screen reader, as "Saturday 12 December 2026". */
+export function formatSpokenDate(date: string): string {
+  return formatDate(date, 'EEEE d MMMM yyyy');
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {

@@ -38,7 +38,7 @@ export interface MonthItem {
 
 export type HistoryItem = SessionItem | GrindItem | MonthItem;
 
-/** Puts a header before the first record of each month. `records` are in date order. */
+/** Inserts a header before the first record of each month. `records` are in date order. */
 export function insertMonthHeaders(
   records: (SessionItem | GrindItem)[],
   getMonthSummary: (date: string) => SessionSummary | null,
@@ -52,15 +52,15 @@ export function insertMonthHeaders(
 
 /**
  * Merges `grinds` into `sessions`, newest first. While `hasMoreSessions`, a grind no later than the last of `sessions`
- * is held back, so that loading another page only appends.
+ * is deferred, so that loading another page only appends.
  */
 export function mergeGrinds(
   sessions: SessionItem[],
   grinds: GrindItem[],
   hasMoreSessions: boolean,
 ): (SessionItem | GrindItem)[] {
-  const heldBackDate = hasMoreSessions ? sessions[sessions.length - 1].date : '';
-  const pendingGrinds = grinds.filter((grind) => grind.date > heldBackDate);
+  const cutoffDate = hasMoreSessions ? sessions[sessions.length - 1].date : '';
+  const pendingGrinds = grinds.filter((grind) => grind.date > cutoffDate);
   const records: (SessionItem | GrindItem)[] = [];
   let grindIndex = 0;
   for (const session of sessions) {

@@ -18,7 +18,7 @@ export function sortTypes(types: LogType[], order: TypeOrder): LogType[] {
   );
 }
 
-/** Returns typed `text` with its spaces tidied. Throws a `RefusalError` if it is blank, too long or one of `otherTypes`. */
+/** Returns typed `text` with its whitespace collapsed. Throws a `RefusalError` if it is blank, too long or one of `otherTypes`. */
 export function parseTypeName(text: string, otherTypes: LogType[]): string {
   const name = text.trim().replace(/\s+/g, ' ');
   if (name === '') throw new RefusalError('Enter a name');

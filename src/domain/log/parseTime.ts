@@ -1,5 +1,3 @@
-import { RefusalError } from '../RefusalError';
-import { parseDecimal } from '../text/parseDecimal';
 import { MINUTES_PER_HOUR, toTimeOfDay } from './duration';
 
 const TIME_PATTERN = /^(\d{1,2})(?:\s*[:.,h]?\s*(\d{2}))?\s*(?:([ap])\.?\s*(?:m\.?)?)?$/;
@@ -16,12 +14,4 @@ export function parseTime(text: string): string | null {
 
   const hour = meridiem === undefined ? typedHour : (typedHour % 12) + (meridiem === 'p' ? 12 : 0);
   return toTimeOfDay(hour * MINUTES_PER_HOUR + minute);
-}
-
-/** Parses typed whole minutes, such as "45" or "45 min". Returns null for blank `text`. Throws a `RefusalError`. */
-export function parseMinutes(text: string): number | null {
-  if (text.trim() === '') return null;
-  const minutes = parseDecimal(text.replace(/m(in(ute)?s?)?\.?\s*$/i, ''), '45');
-  if (!minutes.isInteger()) throw new RefusalError('Use whole minutes, such as 45');
-  return minutes.toNumber();
 }

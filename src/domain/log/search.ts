@@ -4,7 +4,7 @@ import { normalizeText } from '../text/normalizeText';
 const LEADING_WORD_COUNT = 4;
 const EXCERPT_WORD_COUNT = 30;
 
-export interface ExcerptWord {
+interface ExcerptWord {
   text: string;
   isMatch: boolean;
 }

@@ -3,10 +3,11 @@ import { z } from 'zod';
 import { RefusalError } from '../RefusalError';
 import { createParsedTextSchema } from '../text/createParsedTextSchema';
 import { getEfficiencyPercent, getSessionMinutes } from './duration';
-import { MAX_LOG_NOTE_LENGTH, MAX_RINK_LENGTH } from './limits';
 import { parseCost } from './money';
-import { parseMinutes, parseTime } from './parseTime';
+import { parseMinutes } from './parseMinutes';
+import { parseTime } from './parseTime';
 import type { SessionFormValues } from './sessionFormValues';
+import { noteSchema, rinkSchema } from './textSchemas';
 import type { Activity, Session } from './types';
 
 /** A valid form: a session without its identifiers. */
@@ -20,16 +21,8 @@ function parseRequiredTime(text: string): string {
   return time;
 }
 
-function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, `Use at most ${maxLength.toLocaleString('en-GB')} characters`);
-}
-
 const timeSchema = createParsedTextSchema(parseRequiredTime);
 const minutesSchema = createParsedTextSchema(parseMinutes);
-const noteSchema = createTextSchema(MAX_LOG_NOTE_LENGTH);
 
 interface SessionDurations {
   startTime: string;
@@ -66,7 +59,7 @@ export function createSessionFormSchema(currencySymbol: string): z.ZodType<Sessi
       startTime: timeSchema,
       endTime: timeSchema,
       iceMinutes: minutesSchema,
-      rink: createTextSchema(MAX_RINK_LENGTH),
+      rink: rinkSchema,
       cost: createParsedTextSchema((text) => parseCost(text, currencySymbol)),
       bladeSetId: z.string().nullable(),
       note: noteSchema,

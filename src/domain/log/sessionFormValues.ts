@@ -1,10 +1,7 @@
 import { z } from 'zod';
 
-import { normalizeText } from '../text/normalizeText';
 import { getSessionMinutes } from './duration';
 import type { BladeSet, LogType, Session, TypeKind } from './types';
-
-const MAX_RINK_SUGGESTION_COUNT = 3;
 
 /** The form as typed, valid or not. It is also the shape of a stored draft. */
 export const sessionDraftSchema = z.object({
@@ -91,17 +88,4 @@ export function repairDraft(
       return activityTypeId === undefined ? [] : [{ ...activity, activityTypeId }];
     }),
   };
-}
-
-/** Returns the earlier `rinks` that contain `text`, or the other rinks when `text` already names one. */
-export function suggestRinks(rinks: string[], text: string): string[] {
-  const typedKey = normalizeText(text);
-  const keys = rinks.map(normalizeText);
-  const isComplete = keys.includes(typedKey);
-  return rinks
-    .filter((_rink, index) => {
-      const key = keys[index];
-      return keys.indexOf(key) === index && (isComplete ? key !== typedKey : key.includes(typedKey));
-    })
-    .slice(0, MAX_RINK_SUGGESTION_COUNT);
 }

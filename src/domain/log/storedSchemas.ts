@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { getSessionMinutes, MINUTES_PER_DAY } from './duration';
-import { MAX_ACTIVITY_COUNT, MAX_LOG_NOTE_LENGTH, MAX_RINK_LENGTH, MAX_TYPE_NAME_LENGTH } from './limits';
+import { MAX_ACTIVITY_COUNT, MAX_TYPE_NAME_LENGTH } from './limits';
+import { noteSchema, rinkSchema } from './textSchemas';
 import type { LogType, Session } from './types';
 
 const idSchema = z.string().min(1);
 const timeSchema = z.iso.time({ precision: -1 });
 const minutesSchema = z.int().min(0).max(MINUTES_PER_DAY);
-const noteSchema = z.string().max(MAX_LOG_NOTE_LENGTH);
 
 export const storedTypeSchema: z.ZodType<LogType> = z.object({
   id: idSchema,
@@ -24,7 +24,7 @@ export const storedSessionSchema: z.ZodType<Session> = z
     endTime: timeSchema,
     iceMinutes: minutesSchema,
     sessionTypeId: idSchema,
-    rink: z.string().max(MAX_RINK_LENGTH),
+    rink: rinkSchema,
     cost: z
       .string()
       .regex(/^\d{1,6}(\.\d{1,2})?$/)

@@ -20,7 +20,7 @@ export interface PeriodSummary extends SessionSummary {
   range: DateRange;
 }
 
-export interface TypeSummary extends SessionSummary {
+interface TypeSummary extends SessionSummary {
   type: LogType;
 }
 

@@ -1,5 +1,4 @@
-export const TYPE_KINDS = ['session', 'activity'] as const;
-export type TypeKind = (typeof TYPE_KINDS)[number];
+export type TypeKind = 'session' | 'activity';
 
 export const TYPE_ORDERS = ['recent', 'alphabetical', 'unordered'] as const;
 export type TypeOrder = (typeof TYPE_ORDERS)[number];

@@ -4,7 +4,7 @@ import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } fro
 import type { ZodType } from 'zod';
 
 import { useFormDraft } from '../common/useFormDraft';
-import { type FormExit, useWriteAndClose } from './useWriteAndClose';
+import { type FormSubmission, useWriteAndClose } from '../common/useWriteAndClose';
 
 interface StoredFormOptions<Values, Output> {
   schema: ZodType<Output, Values>;
@@ -13,9 +13,11 @@ interface StoredFormOptions<Values, Output> {
   draftSchema: ZodType<Values>;
 }
 
-interface StoredForm<Values extends FieldValues, Output> extends Pick<FormExit, 'writeAndClose'> {
+interface StoredForm<Values extends FieldValues, Output> extends Pick<FormSubmission, 'writeAndClose'> {
   form: UseFormReturn<Values, unknown, Output>;
   hasUnsavedChanges: boolean;
+  /** Whether the form opened with a draft from an earlier process. */
+  isRecovered: boolean;
 }
 
 /** The state of a form screen that survives process termination and closes after one successful write. */
@@ -32,5 +34,5 @@ export function useStoredForm<Values extends FieldValues, Output>(
     if (draft !== undefined) form.reset(draft, { keepDefaultValues: true });
   }, [draft, form]);
 
-  return { form, hasUnsavedChanges, writeAndClose };
+  return { form, hasUnsavedChanges, isRecovered: draft !== undefined, writeAndClose };
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { formatMoney, parseCost } from '../../../src/domain/log/money';
 
-test.each(['7.5', '7,50', '£7.50', ' £ 7.50 ', '7,50 €'])('reads the cost "%s" as 7.50', (text) => {
+test.each(['7.5', '7,50', '£7.50', ' £ 7.50 ', '7,50 €', '￡７．５０'])('reads the cost "%s" as 7.50', (text) => {
   expect(parseCost(text, '£')).toBe('7.50');
 });
 
@@ -21,6 +21,8 @@ test.each([
   ['£', 'Enter a number, such as 7.50'],
   ['£1,234', 'could mean 1234 or 1.234'],
   ['7.505', 'at most two decimal places'],
+  ['1.500', 'at most two decimal places'],
+  ['1,000,000', 'under a million'],
   ['1000000', 'under a million'],
 ])('refuses the cost "%s" with "%s"', (text, message) => {
   expect(() => parseCost(text, '£')).toThrow(message);
@@ -29,6 +31,7 @@ test.each([
 test.each([
   ['1234.5', '£', '£1,234.50'],
   ['6.255', '£', '£6.26'],
+  ['7.5', 'kr.', 'kr.\u00a07.50'],
   ['7.5', 'CHF', 'CHF\u00a07.50'],
 ])('formats %s with %s as %s', (amount, currencySymbol, expected) => {
   expect(formatMoney(amount, currencySymbol)).toBe(expected);

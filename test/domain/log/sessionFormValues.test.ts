@@ -1,4 +1,4 @@
-import { getPrefilledValues, repairDraft, suggestRinks, toFormValues } from '../../../src/domain/log/sessionFormValues';
+import { getPrefilledValues, repairDraft, toFormValues } from '../../../src/domain/log/sessionFormValues';
 import { buildActivity, buildSession } from '../../builders/logBuilders';
 
 const BLADE_SETS = [
@@ -6,7 +6,6 @@ const BLADE_SETS = [
   { id: 'free', isRetired: false },
   { id: 'dance', isRetired: false },
 ];
-const RINKS = ['Riverside rink', 'Patinoire Étoile', 'riverside RINK', 'Town rink'];
 
 test('prefills the blade set of the last session', () => {
   expect(getPrefilledValues(buildSession({ bladeSetId: 'dance' }), BLADE_SETS).bladeSetId).toBe('dance');
@@ -32,12 +31,4 @@ test('replaces the references of a draft to records that no longer exist', () =>
     bladeSetId: 'free',
     activities: [{ activityTypeId: 'jumps', note: 'Axel' }],
   });
-});
-
-test('suggests the rinks that contain the typed text, ignoring case and accents', () => {
-  expect(suggestRinks(RINKS, 'ETO')).toEqual(['Patinoire Étoile']);
-});
-
-test('suggests each other rink once when the text already names a rink', () => {
-  expect(suggestRinks(RINKS, 'Town rink')).toEqual(['Riverside rink', 'Patinoire Étoile']);
 });

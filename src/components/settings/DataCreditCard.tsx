@@ -8,7 +8,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 
-export function CreditCard({ credit: { title, text, links } }: { credit: Credit }): ReactElement {
+export function DataCreditCard({ credit: { title, text, links } }: { credit: Credit }): ReactElement {
   const { showError } = useMessages();
 
   function openLink(url: string): void {

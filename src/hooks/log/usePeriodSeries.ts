@@ -1,13 +1,8 @@
 import { useCallback } from 'react';
 
-import { type DateRange, listPeriodRanges, type PeriodUnit } from '../../domain/log/calendar';
-import type { ActivityTotal } from '../../domain/log/summary';
+import { listPeriodRanges, type PeriodUnit } from '../../domain/log/calendar';
 import type { Database } from '../../services/database/database';
-import {
-  listActivityTotals,
-  type PeriodSeries,
-  readPeriodSeries,
-} from '../../services/database/repositories/statsRepository';
+import { type PeriodSeries, readPeriodSeries } from '../../services/database/repositories/statsRepository';
 import { useDatabaseQuery } from '../common/useDatabaseQuery';
 import { useToday } from '../common/useToday';
 
@@ -18,11 +13,5 @@ export function usePeriodSeries(unit: PeriodUnit, lastOffset: number, periodCoun
     (database: Database) => readPeriodSeries(database, listPeriodRanges(unit, today, lastOffset, periodCount)),
     [unit, today, lastOffset, periodCount],
   );
-  return useDatabaseQuery('log', query);
-}
-
-/** `range` must be stable. */
-export function useActivityTotals(range: DateRange): ActivityTotal[] {
-  const query = useCallback((database: Database) => listActivityTotals(database, range), [range]);
   return useDatabaseQuery('log', query);
 }

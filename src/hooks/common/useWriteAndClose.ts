@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
-import { useMessages } from '../common/useMessages';
+import { useMessages } from './useMessages';
 
-export interface FormExit {
+export interface FormSubmission {
   isWritten: boolean;
   /** Runs `write`, shows `message` and leaves the screen. If `write` throws, the form stays open and shows the error. */
   writeAndClose(write: () => void, message: string): void;
 }
 
 /** Closes a form screen after one successful write. */
-export function useWriteAndClose(): FormExit {
+export function useWriteAndClose(): FormSubmission {
   const navigation = useNavigation();
   const { showMessage, tryAction } = useMessages();
   const [isWritten, setIsWritten] = useState(false);
