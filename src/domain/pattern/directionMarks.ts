@@ -11,8 +11,13 @@ const ARROW_LENGTH = 7;
 const ARROW_HALF_WIDTH = 4.5;
 const MIN_LINE_LENGTH = 36;
 const MARKER_CLEARANCE = 22;
-/** An arrow that a marker would cover tries these shifts along the line. */
-const ARROW_SHIFTS = [0, 32, -32];
+/** An arrow under a marker or in a tight turn tries these shifts along the line. */
+const ARROW_SHIFTS = [0, 32, -32, 56, -56];
+/** The line on each side of an arrow's tip that must be nearly straight. */
+const STRAIGHT_LENGTH = 14;
+
+/** The chord of a nearly straight line, as a fraction of its length. */
+const MIN_CHORD_RATIO = 0.93;
 
 /** A long pattern spaces its arrows more widely rather than exceed this count. */
 const MAX_SPACED_ARROW_COUNT = 120;
@@ -49,7 +54,14 @@ function createArrow(path: SkatingPath, distance: number, scale: number): Direct
   return { stroke: path.strokes[Math.floor(strokeIndex)], pathData: formatPathData([leftWing, tip, rightWing]) };
 }
 
-/** Returns evenly spaced arrows for each unbroken line, sized for `scale` points per metre and clear of the markers. */
+function isNearlyStraight(path: SkatingPath, distance: number, scale: number): boolean {
+  const startDistance = Math.max(0, distance - STRAIGHT_LENGTH / scale);
+  const endDistance = Math.min(path.lengthMeters, distance + STRAIGHT_LENGTH / scale);
+  const chordLength = getDistanceMeters(getPointAtDistance(path, startDistance), getPointAtDistance(path, endDistance));
+  return chordLength >= MIN_CHORD_RATIO * (endDistance - startDistance);
+}
+
+/** Returns evenly spaced arrows for each unbroken line, sized for `scale` points per metre, off markers and cusps. */
 export function listDirectionArrows(strokes: Stroke[], scale: number, markerPoints: Point[] = []): DirectionArrow[] {
   const paths = listContinuousRuns(strokes).map(getRunPath);
   const totalLength = paths.reduce((length, path) => length + path.lengthMeters, 0);
@@ -65,7 +77,10 @@ export function listDirectionArrows(strokes: Stroke[], scale: number, markerPoin
     const arrowCount = Math.max(1, Math.round(path.lengthMeters / spacing));
     return Array.from({ length: arrowCount }, (_, index) => {
       const evenDistance = ((index + 0.5) * path.lengthMeters) / arrowCount;
-      const distance = ARROW_SHIFTS.map((shift) => evenDistance + shift / scale).find(isClear);
+      const candidates = ARROW_SHIFTS.map((shift) => evenDistance + shift / scale);
+      const distance =
+        candidates.find((candidate) => isClear(candidate) && isNearlyStraight(path, candidate, scale)) ??
+        candidates.find(isClear);
       return distance === undefined ? [] : [createArrow(path, distance, scale)];
     }).flat();
   });

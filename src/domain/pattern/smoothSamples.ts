@@ -1,23 +1,28 @@
-import { findFractionalIndex, getDistance, interpolatePolyline, interpolateVector, type Vector } from './geometry';
+import { blurValues, createGaussianKernel, filterPolyline } from './gaussianFilter';
+import {
+  findFractionalIndex,
+  getDistance,
+  getFalloffWeight,
+  interpolatePolyline,
+  interpolateVector,
+  type Vector,
+} from './geometry';
 
 // Sizes in screen points.
 const CUSP_ARM_LENGTH = 7;
 const RESAMPLING_SPACING = 2;
 const BLUR_SIGMA = 5.5;
 const MAX_SAMPLE_SHIFT = 1.5;
+const COARSE_SPACING = 8;
+/** A deviation from the coarse curve up to the first size is tremor. From the second size it is intended. */
+const MAX_TREMOR_AMPLITUDE = 2;
+const MIN_INTENDED_AMPLITUDE = 4;
 
 /** A turn of more than 100 degrees between two arms is a cusp. */
 const CUSP_MAX_COSINE = Math.cos((100 * Math.PI) / 180);
 const CORNER_CUTTING_PASS_COUNT = 2;
-
-function createGaussianKernel(sigma: number): number[] {
-  const radius = Math.ceil(2.5 * sigma);
-  const weights = Array.from({ length: 2 * radius + 1 }, (_, index) =>
-    Math.exp(-(((index - radius) / sigma) ** 2) / 2),
-  );
-  const totalWeight = weights.reduce((sum, weight) => sum + weight);
-  return weights.map((weight) => weight / totalWeight);
-}
+/** The coarse vertices on each side of an intended deviation that keep their positions. */
+const PROTECTED_VERTEX_COUNT = 3;
 
 const SAMPLE_KERNEL = createGaussianKernel(1.2);
 const CURVE_KERNEL = createGaussianKernel(BLUR_SIGMA / RESAMPLING_SPACING);
@@ -30,7 +35,9 @@ function findArmEnd(samples: Vector[], index: number, step: 1 | -1): Vector | un
 
 /** Returns the cosine of the turn at `index`: 1 for straight on, -1 for a reversal. */
 function getTurnCosine(samples: Vector[], index: number): number {
-  const [previous, current, next] = [findArmEnd(samples, index, -1), samples[index], findArmEnd(samples, index, 1)];
+  const previous = findArmEnd(samples, index, -1);
+  const current = samples[index];
+  const next = findArmEnd(samples, index, 1);
   if (!previous || !next) return 1;
   const dotProduct = (current.x - previous.x) * (next.x - current.x) + (current.y - previous.y) * (next.y - current.y);
   return dotProduct / (getDistance(previous, current) * getDistance(current, next));
@@ -75,45 +82,44 @@ function resampleEvenly(vertices: Vector[]): Vector[] {
   );
 }
 
-/** Point reflection beyond each end keeps the end and its direction. */
-function blurValues(values: number[], kernel: number[]): number[] {
-  const lastIndex = values.length - 1;
-  const getExtendedValue = (index: number): number => {
-    if (index < 0) return 2 * values[0] - getExtendedValue(-index);
-    return index > lastIndex ? 2 * values[lastIndex] - getExtendedValue(2 * lastIndex - index) : values[index];
-  };
-  const radius = (kernel.length - 1) / 2;
-  const paddedValues = Array.from({ length: values.length + 2 * radius }, (_, index) =>
-    getExtendedValue(index - radius),
-  );
-  return values.map((_, index) => {
-    let sum = 0;
-    for (let tap = 0; tap < kernel.length; tap += 1) sum += kernel[tap] * paddedValues[index + tap];
-    return sum;
-  });
-}
-
-/** Blurs `vertices` and adds the blurred residual back, which restores the size of small loops but not the jitter. */
-function removeJitter(vertices: Vector[], kernel: number[]): Vector[] {
-  const [xValues, yValues] = [vertices.map(({ x }) => x), vertices.map(({ y }) => y)].map((values) => {
-    const blurredValues = blurValues(values, kernel);
-    const residuals = values.map((value, index) => value - blurredValues[index]);
-    return blurValues(residuals, kernel).map((residual, index) => blurredValues[index] + residual);
-  });
-  return xValues.map((x, index) => ({ x, y: yValues[index] }));
-}
-
 /** Filters from sample to sample, which catches the jitter of a fast finger. The limit protects sparse samples. */
 function removeSampleJitter(samples: Vector[]): Vector[] {
-  return removeJitter(samples, SAMPLE_KERNEL).map((filtered, index) =>
+  return filterPolyline(samples, SAMPLE_KERNEL).map((filtered, index) =>
     interpolateVector(samples[index], filtered, Math.min(1, MAX_SAMPLE_SHIFT / getDistance(samples[index], filtered))),
   );
+}
+
+/** Removes the long, shallow waves of an unsteady hand from an evenly spaced `curve`, except around tight turns. */
+function removeTremor(curve: Vector[]): Vector[] {
+  const segmentCount = Math.ceil(((curve.length - 1) * RESAMPLING_SPACING) / COARSE_SPACING);
+  const indexStep = (curve.length - 1) / segmentCount;
+  const coarseCurve = Array.from({ length: segmentCount + 1 }, (_, index) =>
+    interpolatePolyline(curve, index * indexStep),
+  );
+  const filteredCurve = filterPolyline(coarseCurve, CURVE_KERNEL);
+  const deviations = coarseCurve.map((vertex, index) => getDistance(vertex, filteredCurve[index]));
+  const weights = deviations.map((_, index) => {
+    const nearbyDeviations = deviations.slice(
+      Math.max(0, index - PROTECTED_VERTEX_COUNT),
+      index + PROTECTED_VERTEX_COUNT + 1,
+    );
+    const excess = Math.max(MAX_TREMOR_AMPLITUDE, ...nearbyDeviations) - MAX_TREMOR_AMPLITUDE;
+    return getFalloffWeight(excess, MIN_INTENDED_AMPLITUDE - MAX_TREMOR_AMPLITUDE);
+  });
+  const shifts = blurValues(weights, SAMPLE_KERNEL).map((weight, index) => ({
+    x: (filteredCurve[index].x - coarseCurve[index].x) * weight,
+    y: (filteredCurve[index].y - coarseCurve[index].y) * weight,
+  }));
+  return curve.map(({ x, y }, index) => {
+    const shift = interpolatePolyline(shifts, index / indexStep);
+    return { x: x + shift.x, y: y + shift.y };
+  });
 }
 
 function smoothSection(samples: Vector[]): Vector[] {
   let curve = removeSampleJitter(samples);
   for (let pass = 0; pass < CORNER_CUTTING_PASS_COUNT; pass += 1) curve = cutCorners(curve);
-  return removeJitter(resampleEvenly(curve), CURVE_KERNEL);
+  return removeTremor(filterPolyline(resampleEvenly(curve), CURVE_KERNEL));
 }
 
 /** Returns a smooth, evenly spaced polyline through two or more touch `samples` that keeps their ends and cusps. */

@@ -1,6 +1,6 @@
 import { listDirectionArrows, listStartStrokes } from '../../../src/domain/pattern/directionMarks';
 import { layoutLabels } from '../../../src/domain/pattern/labelLayout';
-import { buildStraightLine, createPoint, TEST_PROJECTION } from '../../builders/patternBuilders';
+import { buildLine, buildStraightLine, createPoint, TEST_PROJECTION } from '../../builders/patternBuilders';
 
 const createRequests = (positions) => positions.map((meters) => ({ point: createPoint(meters), text: 'CCoSp4' }));
 
@@ -47,6 +47,16 @@ describe('direction marks', () => {
     const [arrow] = listDirectionArrows([buildStraightLine(20, 40)], 10, [createPoint([30, 15])]);
 
     expect(arrow.pathData).toContain('L33.2 15L');
+  });
+
+  test('an arrow moves off a cusp', () => {
+    const stroke = buildLine([
+      [20, 15],
+      [30, 15],
+      [22, 21],
+    ]);
+
+    expect(listDirectionArrows([stroke], 10)[0].pathData).toContain('L27.44 16.92L');
   });
 
   test('a change of colour adds no arrow', () => {

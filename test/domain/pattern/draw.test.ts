@@ -52,6 +52,28 @@ describe('finishing a stroke', () => {
     expect(Math.max(...deviations)).toBeLessThan(0.02);
   });
 
+  test('removes the long waves of an unsteady hand', () => {
+    const samples = Array.from({ length: 161 }, (_, index) => [
+      10 + index / 4,
+      15 + 0.15 * Math.sin((index * Math.PI) / 10),
+    ]);
+
+    const deviations = drawPoints(samples).map((point) => Math.abs(roundToMeters(point)[1] - 15));
+
+    expect(Math.max(...deviations)).toBeLessThan(0.03);
+  });
+
+  test('keeps the lobes of a shallow serpentine', () => {
+    const samples = Array.from({ length: 161 }, (_, index) => [
+      10 + index / 4,
+      15 + 0.6 * Math.sin((index * Math.PI) / 10),
+    ]);
+
+    const deviations = drawPoints(samples).map((point) => Math.abs(roundToMeters(point)[1] - 15));
+
+    expect(Math.max(...deviations)).toBeGreaterThan(0.55);
+  });
+
   test('rounds the sparse samples of a fast swipe', () => {
     expect(getSharpestTurn(drawPoints(createArc([30, 15], 10, 0, 270, 7)))).toBeLessThan(10);
   });

@@ -28,6 +28,12 @@ test('a tap recolours the whole of the nearest stroke', () => {
   expect(listColours(recolour(program, ORANGE, [[30, 16.5]]))).toEqual([BLUE, ORANGE]);
 });
 
+test('brushing from just after the start of a line leaves no stub', () => {
+  const program = recolour(buildProgram({ strokes: [buildStraightLine(19.5, 50)] }), ORANGE, BRUSH_ALONG);
+
+  expect(listColours(program)).toEqual([ORANGE, BLUE]);
+});
+
 test('brushing highlights only the part that it covers', () => {
   const program = recolour(buildProgram({ strokes: [buildStraightLine(10, 50)] }), ORANGE, BRUSH_ALONG);
 

@@ -1,5 +1,5 @@
 import type { Point, Program, Stroke } from '../../program/types';
-import { findFractionalIndex, invertIntervals } from '../geometry';
+import { findFractionalIndex, type Interval, invertIntervals } from '../geometry';
 import { createStrokeMarker } from '../markers';
 import { createPiece, mapStrokeMarkers, replaceStrokes, type StrokePiece } from '../replaceStrokes';
 import { getDistanceMeters } from '../rink';
@@ -18,6 +18,8 @@ import { TAP_SLOP, type ToolGesture, type ToolPreview, type ToolScene } from './
 const BRUSH_RADIUS = 22;
 /** The brush must travel this far along a line, so that crossing one leaves no speck. */
 const MIN_BRUSHED_LENGTH = 16;
+/** A brush that comes this near to the end of a line colours it to the end. */
+const END_SNAP_LENGTH = 10;
 
 /** The brush's progress along one unbroken line. Distances are metres along `path`. */
 interface BrushTrack {
@@ -39,6 +41,10 @@ function followTrack({ path, distance }: BrushTrack, point: Point, reach: number
     nearestIndex = index + fraction;
   }
   return nearestIndex === null ? null : getDistanceAtIndex(path, nearestIndex);
+}
+
+function snapToEnds({ path, start, end }: BrushTrack, snapMeters: number): Interval {
+  return { start: start < snapMeters ? 0 : start, end: end > path.lengthMeters - snapMeters ? path.lengthMeters : end };
 }
 
 function listColouredPieces({ stroke, intervals }: StrokeParts, colour: string, createId: () => string): StrokePiece[] {
@@ -107,7 +113,7 @@ export function startRecolour({ strokes, scale }: ToolScene, startPoint: Point, 
       track = advanceTrack(point);
       previousPoint = point;
       if (track && !isTap && (track.end - track.start) * scale >= MIN_BRUSHED_LENGTH) {
-        for (const { stroke, interval } of listCoveredStrokes(track.path, track)) {
+        for (const { stroke, interval } of listCoveredStrokes(track.path, snapToEnds(track, END_SNAP_LENGTH / scale))) {
           addToSelection(selection, stroke, [interval]);
         }
       }
