@@ -5,6 +5,7 @@ import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { App } from '../../App';
+import { MAX_NUMBERED_MARKER_COUNT } from '../../src/domain/pattern/markerDensity';
 import { MAX_STROKE_COUNT } from '../../src/domain/program/limits';
 import { insertProgram, readProgram } from '../../src/services/database/repositories/programRepository';
 import { buildMarker, buildStraightLine, createArc, listMarkerPositions } from '../builders/patternBuilders';
@@ -142,6 +143,16 @@ describe('markers', () => {
     expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
   });
 
+  test('a crowded rink renders a bounded number of markers', async () => {
+    const elements = Array.from({ length: 300 }, (_, index) =>
+      buildElement({ marker: buildMarker(line, index / 300) }),
+    );
+
+    await openPattern(buildProgram({ strokes: [line], elements }));
+
+    expect(screen.getAllByLabelText(/^Marker /).length).toBeLessThanOrEqual(MAX_NUMBERED_MARKER_COUNT);
+  });
+
   test('Autoplace offers to place all again once the tray is empty', async () => {
     const { readSavedProgram } = await openPattern(buildMarkedProgram());
 
@@ -168,6 +179,19 @@ describe('background', () => {
 
     const { transform } = StyleSheet.flatten(screen.getByTestId('rink-background').props.style);
     expect(transform).toContainEqual({ rotate: '-90deg' });
+  });
+
+  test('a replaced picture shows although the earlier one is measured last', async () => {
+    const sizeCallbacks = [];
+    Image.getSize.mockImplementation((_uri, onSuccess) => sizeCallbacks.push(onSuccess));
+    const { services } = await openPattern(buildProgram({ backgroundPath: 'media/earlier' }));
+    services.pickers.nextResult = services.fileStore.createPickedFile('diagram.jpg');
+    await press('Background picture');
+    await press('Replace picture');
+
+    act(() => sizeCallbacks.reverse().forEach((onSuccess) => onSuccess(800, 400)));
+
+    expect(screen.getByTestId('rink-background')).toBeOnTheScreen();
   });
 
   test('a picked picture is stored by its relative path', async () => {

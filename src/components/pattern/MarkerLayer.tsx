@@ -1,78 +1,81 @@
-import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import { catalog } from '../../data/catalog';
-import { formatEntry } from '../../domain/notation/formatElement';
-import { layoutLabels } from '../../domain/pattern/labelLayout';
+import type { Vector } from '../../domain/pattern/geometry';
 import { projectPoint, type RinkProjection } from '../../domain/pattern/projection';
 import { RINK_CENTER } from '../../domain/pattern/rink';
 import type { ToolFrame } from '../../domain/pattern/tools/toolGesture';
-import type { ProgramEntry } from '../../domain/program/entries';
+import { createNumberedMarker, type NumberedMarker } from '../../hooks/pattern/useMarkerLayout';
 import type { ToolDisplay } from '../../hooks/pattern/useToolGesture';
-import { selectSelectedEntryId } from '../../state/editorSelectors';
-import { useAppSelector } from '../../state/hooks';
-import { selectPlacedEntries, selectVisibleStrokes } from '../../state/patternSelectors';
 import { RinkMarker } from './RinkMarker';
 
-interface MovingAnchorProps {
+/** Props compare by value, because each edit lays every marker out again and most come out the same. */
+const StaticMarker = memo(function StaticMarker({ marker, x, y }: Vector & { marker: NumberedMarker }) {
+  return (
+    <View style={[styles.anchor, { transform: [{ translateX: x }, { translateY: y }] }]}>
+      <RinkMarker marker={marker} />
+    </View>
+  );
+}, isEqual);
+
+interface MovingMarkerProps {
+  marker: NumberedMarker;
   frame: SharedValue<ToolFrame>;
   /** The index into the frame's `markerPoints`. */
   index: number;
   projection: RinkProjection;
-  children: ReactNode;
 }
 
-function MovingAnchor({ frame, index, projection, children }: MovingAnchorProps): ReactElement {
+function MovingMarker({ marker, frame, index, projection }: MovingMarkerProps): ReactElement {
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = projectPoint(projection, frame.get().markerPoints?.[index] ?? RINK_CENTER);
     return { transform: [{ translateX: x }, { translateY: y }] };
   });
-  return <Animated.View style={[styles.anchor, positionStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View style={[styles.anchor, positionStyle]}>
+      <RinkMarker marker={marker} />
+    </Animated.View>
+  );
 }
 
 interface MarkerLayerProps {
+  markers: NumberedMarker[];
   projection: RinkProjection;
+  /** The gesture in progress, if it moves any marker. */
   display: ToolDisplay | null;
 }
 
-export const MarkerLayer = memo(function MarkerLayer({ projection, display }: MarkerLayerProps) {
-  const { scale, isRotated } = projection;
-  const strokes = useAppSelector(selectVisibleStrokes);
-  const placedEntries = useAppSelector(selectPlacedEntries);
-  const selectedEntryId = useAppSelector(selectSelectedEntryId);
-  const labels = useMemo(() => {
-    const requests = placedEntries.map(({ entry, point }) => ({ point, text: formatEntry(catalog, entry.members) }));
-    const boxes = layoutLabels(requests, strokes, { scale, isRotated });
-    return new Map(placedEntries.map(({ entry }, index) => [entry.id, { ...requests[index], box: boxes[index] }]));
-  }, [placedEntries, strokes, scale, isRotated]);
-
+export const MarkerLayer = memo(function MarkerLayer({ markers, projection, display }: MarkerLayerProps) {
   const movingEntries = display?.preview.movingEntries ?? [];
   const movingEntryIds = new Set(movingEntries.map(({ entry }) => entry.id));
 
-  function renderMarker(entry: ProgramEntry): ReactElement {
-    const label = labels.get(entry.id);
-    const text = label?.text ?? formatEntry(catalog, entry.members);
-    return <RinkMarker entry={entry} text={text} labelBox={label?.box} isHighlighted={entry.id === selectedEntryId} />;
-  }
-
   return (
     <>
-      {placedEntries.map(({ entry, point }) => {
-        if (movingEntryIds.has(entry.id)) return null;
-        const { x, y } = projectPoint(projection, point);
-        return (
-          <View key={entry.id} style={[styles.anchor, { transform: [{ translateX: x }, { translateY: y }] }]}>
-            {renderMarker(entry)}
-          </View>
-        );
-      })}
-      {display &&
-        movingEntries.map(({ entry }, index) => (
-          <MovingAnchor key={entry.id} frame={display.frame} index={index} projection={projection}>
-            {renderMarker(entry)}
-          </MovingAnchor>
+      {markers
+        .filter(({ entryId }) => !movingEntryIds.has(entryId))
+        .map((marker) => (
+          <StaticMarker key={marker.entryId} marker={marker} {...projectPoint(projection, marker.point)} />
         ))}
+      {display &&
+        movingEntries.map(({ entry, point }, index) => {
+          const isFromTray = entry.members[0].marker === null;
+          const marker = isFromTray
+            ? createNumberedMarker(entry, point)
+            : markers.find(({ entryId }) => entryId === entry.id);
+          return (
+            marker && (
+              <MovingMarker
+                key={entry.id}
+                marker={marker}
+                frame={display.frame}
+                index={index}
+                projection={projection}
+              />
+            )
+          );
+        })}
     </>
   );
 });

@@ -6,11 +6,13 @@ import { listDirectionArrows, listStartStrokes } from '../../domain/pattern/dire
 import type { RinkProjection } from '../../domain/pattern/projection';
 import { convertToMeters } from '../../domain/pattern/rink';
 import type { ToolPreview } from '../../domain/pattern/tools/toolGesture';
-import type { Stroke } from '../../domain/program/types';
+import type { Point, Stroke } from '../../domain/program/types';
+import type { NumberedMarker } from '../../hooks/pattern/useMarkerLayout';
 import { useAppSelector } from '../../state/hooks';
-import { selectPlacedEntries, selectVisibleStrokes } from '../../state/patternSelectors';
+import { selectVisibleStrokes } from '../../state/patternSelectors';
 import { getDisplayColour } from '../../theme/swatches';
 import { LINE_WIDTH } from './AnimatedLine';
+import { MarkerDots } from './MarkerDots';
 import { RinkMarkings } from './RinkMarkings';
 import { LINE_PROPS, StrokeLines } from './StrokeLines';
 import { SvgLayer } from './SvgLayer';
@@ -19,24 +21,28 @@ import { SvgLayer } from './SvgLayer';
 const MARKING_WIDTH = 1.25;
 const START_RING_RADIUS = 5;
 
-type PatternLayerProps = Pick<ToolPreview, 'strokes' | 'fadedStrokeIds'> & { projection: RinkProjection };
+interface PatternLayerProps extends Pick<ToolPreview, 'strokes' | 'fadedStrokeIds'> {
+  projection: RinkProjection;
+  /** Arrows avoid these. */
+  markers: NumberedMarker[];
+  dotPoints: Point[];
+}
 
-/** The rink's markings and the stored strokes, with their arrows and start rings. */
+/** The rink's markings and the stored strokes, with their arrows, start rings and marker dots. */
 export const PatternLayer = memo(function PatternLayer(props: PatternLayerProps) {
-  const { projection, strokes: previewStrokes, fadedStrokeIds } = props;
+  const { projection, markers, dotPoints, strokes: previewStrokes, fadedStrokeIds } = props;
   const { scale } = projection;
   const { colors, isDark } = useTheme();
   const strokes = useAppSelector(selectVisibleStrokes);
-  const placedEntries = useAppSelector(selectPlacedEntries);
   const arrows = useMemo(() => {
-    const markerPoints = placedEntries.map(({ point }) => point);
+    const markerPoints = markers.map(({ point }) => point);
     return listDirectionArrows(strokes, scale, markerPoints);
-  }, [strokes, scale, placedEntries]);
+  }, [strokes, scale, markers]);
 
   const shownStrokes = new Set(previewStrokes ?? strokes);
-  const isAtRest = (stroke: Stroke): boolean => shownStrokes.has(stroke) && !fadedStrokeIds?.has(stroke.id);
-  const restingArrows = arrows.filter(({ stroke }) => isAtRest(stroke));
-  const arrowColours = [...new Set(restingArrows.map(({ stroke }) => stroke.colour))];
+  const isUnchanged = (stroke: Stroke): boolean => shownStrokes.has(stroke) && !fadedStrokeIds?.has(stroke.id);
+  const shownArrows = arrows.filter(({ stroke }) => isUnchanged(stroke));
+  const arrowColours = [...new Set(shownArrows.map(({ stroke }) => stroke.colour))];
 
   return (
     <SvgLayer projection={projection}>
@@ -46,13 +52,13 @@ export const PatternLayer = memo(function PatternLayer(props: PatternLayerProps)
         {arrowColours.map((colour) => (
           <Path
             key={colour}
-            d={restingArrows.map(({ stroke, pathData }) => (stroke.colour === colour ? pathData : '')).join('')}
+            d={shownArrows.map(({ stroke, pathData }) => (stroke.colour === colour ? pathData : '')).join('')}
             fill="none"
             stroke={getDisplayColour(colour, isDark)}
           />
         ))}
         {listStartStrokes(strokes)
-          .filter(isAtRest)
+          .filter(isUnchanged)
           .map(({ id, points, colour }) => {
             const { x, y } = convertToMeters(points[0]);
             const stroke = getDisplayColour(colour, isDark);
@@ -61,6 +67,7 @@ export const PatternLayer = memo(function PatternLayer(props: PatternLayerProps)
             );
           })}
       </G>
+      {dotPoints.length > 0 && <MarkerDots points={dotPoints} scale={scale} />}
     </SvgLayer>
   );
 });

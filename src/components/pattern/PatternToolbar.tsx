@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { hasPartners } from '../../domain/program/disciplines';
@@ -20,7 +20,7 @@ const TOOLS = [
 
 const PARTNER_ICONS = { man: 'man-outline', lady: 'woman-outline', both: 'people-outline' } as const;
 
-export function PatternToolbar(): ReactElement {
+export const PatternToolbar = memo(function PatternToolbar() {
   const dispatch = useAppDispatch();
   const { isShort } = useWindowLayout();
   const activeTool = useAppSelector((state) => state.patternTools.tool);
@@ -52,7 +52,7 @@ export function PatternToolbar(): ReactElement {
       <AutoplaceButton />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', paddingHorizontal: spacing.xs, paddingBottom: 2 },

@@ -7,6 +7,7 @@ import { getRinkSize, type RinkProjection } from '../../domain/pattern/projectio
 import { getViewTransform } from '../../domain/pattern/viewport';
 import { useCanvasGesture } from '../../hooks/pattern/useCanvasGesture';
 import { useLiveInk } from '../../hooks/pattern/useLiveInk';
+import { useMarkerLayout } from '../../hooks/pattern/useMarkerLayout';
 import type { RinkViewport } from '../../hooks/pattern/useRinkViewport';
 import type { ToolControls, ToolDisplay } from '../../hooks/pattern/useToolGesture';
 import { selectProgram } from '../../state/editorSelectors';
@@ -45,7 +46,8 @@ export function RinkCanvas(props: RinkCanvasProps): ReactElement {
   const { viewport, toolControls, display, backgroundOpacity, renderOverlay } = props;
   const { fit, projection, liveProjection, isZoomed, refit } = viewport;
   const { inkPaths, ...inkControls } = useLiveInk(liveProjection);
-  const gesture = useCanvasGesture(viewport, inkControls, toolControls);
+  const { markers, dotPoints } = useMarkerLayout(viewport);
+  const gesture = useCanvasGesture(viewport, markers, inkControls, toolControls);
   const isEmpty = useAppSelector(selectIsRinkEmpty);
 
   // The outer view follows the fingers on the UI thread. The inner view cancels the zoom that React has already drawn,
@@ -65,12 +67,18 @@ export function RinkCanvas(props: RinkCanvasProps): ReactElement {
               <View style={[StyleSheet.absoluteFill, drawnZoomStyle]}>
                 <PatternLayer
                   projection={projection}
+                  markers={markers}
+                  dotPoints={dotPoints}
                   strokes={display?.preview.strokes}
                   fadedStrokeIds={display?.preview.fadedStrokeIds}
                 />
                 <JudgesLabel projection={projection} />
                 {display && <ToolLayer {...display} projection={projection} />}
-                <MarkerLayer projection={projection} display={display} />
+                <MarkerLayer
+                  markers={markers}
+                  projection={projection}
+                  display={display?.preview.movingEntries ? display : null}
+                />
               </View>
             </Animated.View>
             {isEmpty && !isZoomed && display === null && (

@@ -3,9 +3,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
-import { LABEL_HEIGHT, type LabelBox } from '../../domain/pattern/labelLayout';
-import type { ProgramEntry } from '../../domain/program/entries';
-import { useAppDispatch } from '../../state/hooks';
+import { LABEL_HEIGHT } from '../../domain/pattern/labelLayout';
+import type { NumberedMarker } from '../../hooks/pattern/useMarkerLayout';
+import { selectSelectedEntryId } from '../../state/editorSelectors';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { setSelectedElementId } from '../../state/slices/editorSlice';
 import { MIN_TOUCH_SIZE, radii } from '../../theme/tokens';
 import { NumberBadge } from '../common/NumberBadge';
@@ -13,21 +14,13 @@ import { Text } from '../common/Text';
 
 const CENTER = MIN_TOUCH_SIZE / 2;
 
-interface RinkMarkerProps {
-  entry: ProgramEntry;
-  text: string;
-  labelBox?: LabelBox | null;
-  isHighlighted: boolean;
-}
-
-/**
- * A numbered disc and its code label, centred on the parent's origin. The canvas handles its touches. Props compare by
- * value, because each edit lays every label out again and most boxes come out the same.
- */
-export const RinkMarker = memo(function RinkMarker({ entry, text, labelBox, isHighlighted }: RinkMarkerProps) {
+/** A numbered disc and its code label, centred on the parent's origin. The canvas handles its touches. */
+export const RinkMarker = memo(function RinkMarker({ marker }: { marker: NumberedMarker }) {
+  const { entryId, number, text, labelBox } = marker;
+  const isHighlighted = useAppSelector((state) => selectSelectedEntryId(state) === entryId);
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
-  const selectEntry = (): void => void dispatch(setSelectedElementId(entry.id));
+  const selectEntry = (): void => void dispatch(setSelectedElementId(entryId));
   const labelColors = isHighlighted
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
     : { backgroundColor: colors.surface, borderColor: colors.border };
@@ -36,7 +29,7 @@ export const RinkMarker = memo(function RinkMarker({ entry, text, labelBox, isHi
     <View
       accessible
       role="button"
-      aria-label={`Marker ${entry.number}, ${text}`}
+      aria-label={`Marker ${number}, ${text}`}
       aria-selected={isHighlighted}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={selectEntry}
@@ -45,7 +38,7 @@ export const RinkMarker = memo(function RinkMarker({ entry, text, labelBox, isHi
     >
       {isHighlighted && <View style={[styles.halo, { backgroundColor: colors.primary }]} />}
       <View style={[styles.disc, { backgroundColor: colors.rinkSurface }]}>
-        <NumberBadge number={entry.number} isHighlighted={isHighlighted} />
+        <NumberBadge number={number} isHighlighted={isHighlighted} />
       </View>
       {labelBox && (
         <View

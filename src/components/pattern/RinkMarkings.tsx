@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { Circle, G, Line, Rect } from 'react-native-svg';
 
 import { useTheme } from '../../context/ThemeContext';
@@ -13,7 +13,7 @@ interface RinkMarkingsProps {
 }
 
 /** The boards, lines, circles and spots, in rink metres. */
-export function RinkMarkings({ lineWidth, hasSurface }: RinkMarkingsProps): ReactElement {
+export const RinkMarkings = memo(function RinkMarkings({ lineWidth, hasSurface }: RinkMarkingsProps) {
   const { colors } = useTheme();
   const toneColors = { red: colors.rinkRedLine, blue: colors.rinkBlueLine };
 
@@ -40,4 +40,4 @@ export function RinkMarkings({ lineWidth, hasSurface }: RinkMarkingsProps): Reac
       <Rect {...BOARDS} stroke={colors.rinkBorder} strokeWidth={1.6 * lineWidth} />
     </G>
   );
-}
+});

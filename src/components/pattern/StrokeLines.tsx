@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { useTheme } from '../../context/ThemeContext';
@@ -33,17 +33,20 @@ const StrokeLine = memo(function StrokeLine({ stroke, isFaded }: { stroke: Drawa
 
 /** Strokes in rink metres. Paths inherit their width and dashes, so a change of zoom renders none of them again. */
 export function StrokeLines({ strokes, lineWidth, fadedStrokeIds }: StrokeLinesProps): ReactElement {
-  const renderLines = (isDashed: boolean): ReactElement[] =>
-    strokes
-      .filter(({ partner }) => (partner === 'lady') === isDashed)
-      .map((stroke, index) => (
-        <StrokeLine key={stroke.id ?? index} stroke={stroke} isFaded={fadedStrokeIds?.has(stroke.id) ?? false} />
-      ));
+  const [solidLines, dashedLines] = useMemo(() => {
+    const renderLines = (isDashed: boolean): ReactElement[] =>
+      strokes
+        .filter(({ partner }) => (partner === 'lady') === isDashed)
+        .map((stroke, index) => (
+          <StrokeLine key={stroke.id ?? index} stroke={stroke} isFaded={fadedStrokeIds?.has(stroke.id) ?? false} />
+        ));
+    return [renderLines(false), renderLines(true)];
+  }, [strokes, fadedStrokeIds]);
 
   return (
     <G {...LINE_PROPS} strokeWidth={lineWidth}>
-      {renderLines(false)}
-      <G strokeDasharray={getDashArray(lineWidth)}>{renderLines(true)}</G>
+      {solidLines}
+      <G strokeDasharray={getDashArray(lineWidth)}>{dashedLines}</G>
     </G>
   );
 }

@@ -41,7 +41,7 @@ export const PATTERN_HELP: HelpTopic = {
     {
       icon: 'location-outline',
       title: 'Markers',
-      text: 'Drag a marker to move it; near a line, it snaps on. Tap it to select its element, step it along the line or return it to the tray. Zoom in to see crowded labels.',
+      text: 'Drag a marker to move it; near a line, it snaps on. Tap it to select its element, step it along the line or return it to the tray. Zoom in to see crowded labels and numbers.',
     },
     {
       icon: 'sparkles-outline',

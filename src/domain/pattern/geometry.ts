@@ -103,6 +103,12 @@ export function getBounds(vertices: Vector[]): Bounds {
   return bounds;
 }
 
+export function createBounds(center: Vector, width: number, height: number): Bounds {
+  const minX = center.x - width / 2;
+  const minY = center.y - height / 2;
+  return { minX, minY, maxX: minX + width, maxY: minY + height };
+}
+
 export function intersectsBounds(first: Bounds, second: Bounds): boolean {
   return (
     first.minX <= second.maxX && first.maxX >= second.minX && first.minY <= second.maxY && first.maxY >= second.minY

@@ -1,5 +1,6 @@
 import type { Point, Stroke } from '../program/types';
-import { type Bounds, getBounds, intersectsBounds, type Vector } from './geometry';
+import { type Bounds, createBounds, getBounds, type Vector } from './geometry';
+import { createOccupancyGrid } from './occupancyGrid';
 import { projectPoint, type RinkProjection, unprojectPosition } from './projection';
 import { isInsideRink } from './rink';
 import { visitNearbySegments } from './strokeSearch';
@@ -11,7 +12,6 @@ const LABEL_PADDING = 7;
 const LABEL_GAP = 3;
 /** Free space beyond a label, so that it is clearly nearer to its own marker than to the next one. */
 const LABEL_CLEARANCE = 10;
-const GRID_CELL_SIZE = 64;
 
 /** Beyond this many segments the pattern leaves few clear positions, so labels stop looking for one. */
 const MAX_AVOIDED_SEGMENT_COUNT = 10_000;
@@ -50,33 +50,6 @@ export function estimateLabelWidth(text: string): number {
   return Math.ceil(
     [...text].reduce((width, character) => width + estimateCharacterWidth(character), 2 * LABEL_PADDING),
   );
-}
-
-function createBounds(center: Vector, width: number, height: number): Bounds {
-  const minX = center.x - width / 2;
-  const minY = center.y - height / 2;
-  return { minX, minY, maxX: minX + width, maxY: minY + height };
-}
-
-/** A uniform grid of occupied rectangles. */
-function createOccupancyGrid(): { add(bounds: Bounds): void; isFree(bounds: Bounds): boolean } {
-  const cells = new Map<number, Bounds[]>();
-
-  function listCellKeys({ minX, minY, maxX, maxY }: Bounds): number[] {
-    const keys: number[] = [];
-    for (let column = Math.floor(minX / GRID_CELL_SIZE); column * GRID_CELL_SIZE <= maxX; column += 1) {
-      for (let row = Math.floor(minY / GRID_CELL_SIZE); row * GRID_CELL_SIZE <= maxY; row += 1) {
-        keys.push(column * 4096 + row);
-      }
-    }
-    return keys;
-  }
-
-  return {
-    add: (bounds) => listCellKeys(bounds).forEach((key) => cells.set(key, [...(cells.get(key) ?? []), bounds])),
-    isFree: (bounds) =>
-      listCellKeys(bounds).every((key) => !cells.get(key)?.some((occupied) => intersectsBounds(occupied, bounds))),
-  };
 }
 
 function listCornerPoints(projection: RinkProjection, { minX, minY, maxX, maxY }: Bounds): Point[] {

@@ -2,6 +2,7 @@ import { isVisibleInView } from '../program/disciplines';
 import { type ProgramEntry, updateElements } from '../program/entries';
 import type { Marker, Partner, Point, Program, Stroke } from '../program/types';
 import { interpolatePolyline } from './geometry';
+import { memoizeByReference } from './memoizeByReference';
 import { clampToRink, createStoredPoint } from './rink';
 import { getDistanceAtLocation, listVisibleStrokes, type SkatingPath } from './skatingPath';
 import { findNearestLocation, type StrokeLocation } from './strokeSearch';
@@ -19,8 +20,10 @@ export function createStrokeMarker({ strokeId, pointIndex }: StrokeLocation): Ma
   return { kind: 'stroke', strokeId, pointIndex: Math.round(pointIndex * POINT_INDEX_FACTOR) / POINT_INDEX_FACTOR };
 }
 
+const getStrokesById = memoizeByReference((strokes: Stroke[]) => new Map(strokes.map((stroke) => [stroke.id, stroke])));
+
 function getMarkerStroke(strokes: Stroke[], strokeId: string): Stroke {
-  const stroke = strokes.find(({ id }) => id === strokeId);
+  const stroke = getStrokesById(strokes).get(strokeId);
   if (!stroke) throw new RangeError(`strokes has no stroke with the marker's strokeId ${strokeId}`);
   return stroke;
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { Gesture, type PanGesture, State } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -9,29 +8,25 @@ import { unprojectPosition } from '../../domain/pattern/projection';
 import { getDistanceMeters } from '../../domain/pattern/rink';
 import type { Point } from '../../domain/program/types';
 import { useAppSelector } from '../../state/hooks';
-import { selectPlacedEntries, selectPlacingEntry } from '../../state/patternSelectors';
+import { selectPlacingEntry } from '../../state/patternSelectors';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import type { InkControls } from './useLiveInk';
+import type { NumberedMarker } from './useMarkerLayout';
 import type { RinkViewport } from './useRinkViewport';
 import type { ToolControls } from './useToolGesture';
 
 /** `pinch` lasts from a second finger's arrival until every finger has lifted. */
 type TouchMode = 'idle' | 'ink' | 'tool' | 'pinch';
 
-interface MarkerTarget {
-  entryId: string;
-  point: Point;
-}
-
-function findNearestEntryId(targets: MarkerTarget[], point: Point, radiusMeters: number): string | null {
+function findNearestEntryId(markers: NumberedMarker[], point: Point, radiusMeters: number): string | null {
   'worklet';
   let nearestEntryId = null;
   let nearestDistance = radiusMeters;
-  for (const target of targets) {
-    const distance = getDistanceMeters(target.point, point);
+  for (const marker of markers) {
+    const distance = getDistanceMeters(marker.point, point);
     if (distance > nearestDistance) continue;
     nearestDistance = distance;
-    nearestEntryId = target.entryId;
+    nearestEntryId = marker.entryId;
   }
   return nearestEntryId;
 }
@@ -39,16 +34,12 @@ function findNearestEntryId(targets: MarkerTarget[], point: Point, radiusMeters:
 /** Routes the rink's touches: one finger to a marker or the active tool, and two fingers to the viewport. */
 export function useCanvasGesture(
   { liveProjection, updatePinch, endPinch }: RinkViewport,
+  markers: NumberedMarker[],
   { startInk, extendInk, releaseInk, discardInk }: InkControls,
   { startTool, moveTool, endTool }: ToolControls,
 ): PanGesture {
   const isDrawing = useAppSelector((state) => state.patternTools.tool === 'draw');
   const placingEntryId = useAppSelector((state) => selectPlacingEntry(state)?.id);
-  const placedEntries = useAppSelector(selectPlacedEntries);
-  const markerTargets = useMemo(
-    () => placedEntries.map(({ entry, point }) => ({ entryId: entry.id, point })),
-    [placedEntries],
-  );
   // The other tools work on the line beside a marker, so they leave the marker only its visible disc.
   const markerRadius = isDrawing ? MIN_TOUCH_SIZE / 2 : MARKER_RADIUS + 2;
   const touchMode = useSharedValue<TouchMode>('idle');
@@ -58,7 +49,7 @@ export function useCanvasGesture(
     if (touchMode.get() !== 'idle') return;
     const projection = liveProjection.get();
     const point = unprojectPosition(projection, { x, y });
-    const entryId = placingEntryId ?? findNearestEntryId(markerTargets, point, markerRadius / projection.scale);
+    const entryId = placingEntryId ?? findNearestEntryId(markers, point, markerRadius / projection.scale);
     if (isDrawing && entryId === null) {
       touchMode.set('ink');
       startInk({ x, y });

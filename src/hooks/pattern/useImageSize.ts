@@ -8,11 +8,15 @@ export function useImageSize(uri: string): Size | null {
   const [measurement, setMeasurement] = useState<{ uri: string; size: Size } | null>(null);
 
   useEffect(() => {
+    let isCurrent = true;
     Image.getSize(
       uri,
-      (width, height) => setMeasurement({ uri, size: { width, height } }),
-      () => setMeasurement(null),
+      (width, height) => isCurrent && setMeasurement({ uri, size: { width, height } }),
+      () => isCurrent && setMeasurement(null),
     );
+    return () => {
+      isCurrent = false;
+    };
   }, [uri]);
 
   return measurement?.uri === uri ? measurement.size : null;

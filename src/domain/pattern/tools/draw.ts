@@ -23,9 +23,7 @@ interface Gap {
 
 function listGaps(strokes: Stroke[]): Gap[] {
   return strokes.flatMap((previous, index) => {
-    const next = strokes.find(
-      ({ partner }, position) => position > index && isVisibleInView(partner, previous.partner),
-    );
+    const next = strokes.slice(index + 1).find(({ partner }) => isVisibleInView(partner, previous.partner));
     if (!next || isContinuation(previous, next)) return [];
     return [{ previous, start: previous.points[previous.points.length - 1], end: next.points[0] }];
   });
