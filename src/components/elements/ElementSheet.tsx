@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { catalog } from '../../data/catalog';
-import { assertGroupHasRoom, deleteElement } from '../../domain/elements/groupEdits';
+import { assertGroupHasCapacity, deleteElement } from '../../domain/elements/groupEdits';
 import type { ProgramElement } from '../../domain/program/types';
 import { useMessages } from '../../hooks/common/useMessages';
 import { useFieldDrafts } from '../../hooks/elements/useFieldDrafts';
@@ -29,7 +29,7 @@ export function ElementSheet({ elementId, onAddMember, onClose }: ElementSheetPr
   }
 
   function addMember(members: ProgramElement[]): void {
-    if (drafts.commitDrafts() && tryAction(() => assertGroupHasRoom(catalog, members))) onAddMember();
+    if (drafts.commitDrafts() && tryAction(() => assertGroupHasCapacity(catalog, members))) onAddMember();
   }
 
   function deleteAndClose(deletedId: string): void {

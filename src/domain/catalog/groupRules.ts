@@ -7,10 +7,15 @@ import type { Catalog, ElementCode } from './types';
 const MAX_JUMP_COUNT = 3;
 const MAX_LIFT_COUNT = 2;
 
-/** Returns the kinds of group that `code` can be a member of, the usual one first. */
+/** Returns the kinds of group that `code` can be a member of, the default first. */
 export function listGroupKinds(code: ElementCode): GroupKind[] {
   if (code.type === 'jump') return ['combo', 'sequence'];
   return code.type === 'lift' ? ['combo_lift'] : [];
+}
+
+/** Returns the kind of a new group that starts with `member`. `assertValidGroup` refuses a code that has none. */
+export function getDefaultGroupKind(catalog: Catalog, member: ProgramElement): GroupKind {
+  return listGroupKinds(getCode(catalog, member.codeId)).at(0) ?? 'combo';
 }
 
 /**

@@ -1,8 +1,9 @@
 import { createDefaultElement, getCode, isEuler } from '../catalog/codes';
-import { assertValidGroup, isSecondHalfEntry, listGroupKinds } from '../catalog/groupRules';
+import { assertValidGroup, getDefaultGroupKind, isSecondHalfEntry } from '../catalog/groupRules';
 import type { Catalog, ElementCode } from '../catalog/types';
 import type { GroupKind, Program, ProgramElement } from '../program/types';
 import { scoreEntry } from '../scoring/scoreEntry';
+import { MAX_LENGTH_BEATS } from '../timing/limits';
 import { getEntryMembers, getNextEntryMembers } from './entryMembers';
 
 /** The fields that an entry stores on its first member only. */
@@ -11,7 +12,12 @@ type Placement = Pick<ProgramElement, 'marker' | 'startMs' | 'startBeat' | 'leng
 const NO_PLACEMENT: Placement = { marker: null, startMs: null, startBeat: null, lengthBeats: null };
 const NO_GROUP = { groupId: null, groupKind: null };
 
-/** Takes each field from the first of `members` that has it. */
+function sumLengthBeats(members: ProgramElement[]): number | null {
+  const totalBeats = members.reduce((sum, member) => sum + (member.lengthBeats ?? 0), 0);
+  return totalBeats === 0 ? null : Math.min(totalBeats, MAX_LENGTH_BEATS);
+}
+
+/** Takes the marker and the start from the first of `members` that has one, and adds the lengths. */
 function mergePlacements(members: ProgramElement[]): Placement {
   const findValue = <Field extends keyof Placement>(field: Field): Placement[Field] | null =>
     members.find((member) => member[field] !== null)?.[field] ?? null;
@@ -19,7 +25,7 @@ function mergePlacements(members: ProgramElement[]): Placement {
     marker: findValue('marker'),
     startMs: findValue('startMs'),
     startBeat: findValue('startBeat'),
-    lengthBeats: findValue('lengthBeats'),
+    lengthBeats: sumLengthBeats(members),
   };
 }
 
@@ -34,10 +40,10 @@ function replaceMembers(program: Program, previousMembers: ProgramElement[], nex
   return { ...program, elements };
 }
 
-/** Makes one group of `members`, of the kind that one of them already has or else the usual kind for the first. */
+/** Makes one group of `members`, of the kind that one of them already has or else the default kind for the first. */
 function createGroup(catalog: Catalog, members: ProgramElement[], createId: () => string): ProgramElement[] {
   const groupedMember = members.find((member) => member.groupId !== null);
-  const groupKind = groupedMember?.groupKind ?? listGroupKinds(getCode(catalog, members[0].codeId)).at(0) ?? 'combo';
+  const groupKind = groupedMember?.groupKind ?? getDefaultGroupKind(catalog, members[0]);
   assertValidGroup(catalog, members, groupKind);
 
   const groupFields = {
@@ -49,7 +55,7 @@ function createGroup(catalog: Catalog, members: ProgramElement[], createId: () =
 }
 
 /** Throws a `RefusalError` if `members` are a group that can take no further jump or lift. */
-export function assertGroupHasRoom(catalog: Catalog, members: ProgramElement[]): void {
+export function assertGroupHasCapacity(catalog: Catalog, members: ProgramElement[]): void {
   const { groupKind } = members[0];
   const countedMember = members.find((member) => !isEuler(getCode(catalog, member.codeId)));
   if (groupKind !== null && countedMember) assertValidGroup(catalog, [...members, countedMember], groupKind);
@@ -72,7 +78,7 @@ export function addGroupMember(
   return replaceMembers(program, members, createGroup(catalog, [...members, newMember], createId));
 }
 
-/** Makes one group of the element's entry and the next. The earlier entry's marker and timing take precedence. */
+/** Makes one group of the element's entry and the next. The earlier entry's marker and start take precedence. */
 export function joinNextEntry(catalog: Catalog, program: Program, elementId: string, createId: () => string): Program {
   const members = [
     ...getEntryMembers(program.elements, elementId),

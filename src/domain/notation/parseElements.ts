@@ -1,6 +1,6 @@
 import { assertValidElements } from '../catalog/assertValidElements';
-import { createDefaultElement, getCode, getDefaultLevel } from '../catalog/codes';
-import { listGroupKinds } from '../catalog/groupRules';
+import { createDefaultElement, getDefaultLevel } from '../catalog/codes';
+import { getDefaultGroupKind } from '../catalog/groupRules';
 import type { Catalog } from '../catalog/types';
 import { assertWithinLimits } from '../program/limits';
 import type { Discipline, ProgramElement } from '../program/types';
@@ -8,11 +8,9 @@ import { RefusalError } from '../RefusalError';
 import { formatCount } from '../text/formatCount';
 import { quoteText, resolveWord } from './resolveWord';
 import { findSpellings, formatSpelling, type Spelling } from './spellings';
-import { splitEntries, type EntryText } from './splitEntries';
+import { splitEntries, SUFFIX, type EntryText } from './splitEntries';
 
 export const MAX_TYPED_TEXT_LENGTH = 30_000;
-
-const SUFFIX = /^(SEQ|REP|COMBO|kp[YNT]+)$/i;
 
 interface ParseContext {
   catalog: Catalog;
@@ -36,9 +34,9 @@ function createPartnerElement(spellings: Spelling[], half: Spelling, id: string)
 
 function groupMembers(context: ParseContext, members: ProgramElement[], isSequence: boolean): ProgramElement[] {
   if (members.length === 1) return members;
-  const [usualKind = 'combo'] = listGroupKinds(getCode(context.catalog, members[0].codeId));
+  const groupKind = isSequence ? 'sequence' : getDefaultGroupKind(context.catalog, members[0]);
   const groupId = context.createId();
-  return members.map((member) => ({ ...member, groupId, groupKind: isSequence ? 'sequence' : usualKind }));
+  return members.map((member) => ({ ...member, groupId, groupKind }));
 }
 
 /** Returns whether `text` ends with a valid word and an x, as in `2Ax`. In `3Lx` the x is a typing error instead. */

@@ -11,6 +11,8 @@ import type { EntryText } from './splitEntries';
 /** Longer than any code. It bounds both a message and the cost of finding the nearest match. */
 const MAX_WORD_LENGTH = 24;
 const MAX_MATCH_COUNT = 2;
+/** Less than one edit: of two equally near spellings, the one without a call is the likelier. */
+const CALL_COST = 0.5;
 const NAME_WORD = /^[a-zé]{3,}$/i;
 
 type AdjacentWords = Pick<EntryText, 'previousWord' | 'nextWord'>;
@@ -32,6 +34,10 @@ function getEditCost(wordKey: string, key: string): number {
   return distance(wordKey, key) + 1 / (2 + similarity);
 }
 
+function hasCall({ marks }: Spelling): boolean {
+  return marks.rotationCall !== null || marks.edgeCall !== null || marks.hasVCall;
+}
+
 function listNearestSpellings(catalog: Catalog, word: string, discipline: Discipline): Spelling[] {
   const wordKey = createCodeKey(word.slice(0, MAX_WORD_LENGTH));
   let nearestSpellings: Spelling[] = [];
@@ -39,7 +45,7 @@ function listNearestSpellings(catalog: Catalog, word: string, discipline: Discip
   for (const [key, allSpellings] of getSpellingsByKey(catalog)) {
     const spellings = filterByDiscipline(allSpellings, discipline);
     if (spellings.length === 0) continue;
-    const cost = getEditCost(wordKey, key);
+    const cost = getEditCost(wordKey, key) + (hasCall(spellings[0]) ? CALL_COST : 0);
     if (cost < lowestCost) [nearestSpellings, lowestCost] = [spellings, cost];
     else if (cost === lowestCost) nearestSpellings.push(...spellings);
   }

@@ -12,7 +12,7 @@ const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
 const LINE_BREAK = /[\r\n\u2028\u2029]/;
 const ITEM_SEPARATOR = /[,;]/;
 /** The hyphen of `3Lz-3T` or `3Lz-Eu-3S`. No step code has one before a jump's name. */
-const JUMP_HYPHEN = /(\S)[-–](?=\d[a-z]|eu)/gi;
+const JUMP_HYPHEN = /([^\s\d])[-–](?=\d[a-z]|eu)/gi;
 
 const PROTOCOL_FIGURE = /^\d+[.,]\d\d$/;
 const PROTOCOL_COLUMN = /^([-+−]?\d+([.,]\d+)?|[-–—x])$/i;
@@ -20,10 +20,11 @@ const FALL_MARK = 'F';
 
 const BULLET = /^[-–—•·*]$/;
 const STEP_NUMBER = /^\d+[ab][.:]?$/;
-const LIST_NUMBER_PREFIX = /^(#\d+[.):]?|\(?\d+[ab]?\)|\d+[.:](?!\d+$))/;
+const LIST_NUMBER_PREFIX = /^(#\d+[.):]?|\(?\d+[ab]?\)|\d+[-–.:](?!\d+$))/;
 const ENCLOSING_PUNCTUATION = /^["“'‘([]{1,3}|["”'’)\].]{1,3}$/g;
 const CALL = /^(<|<<|q|e|!|v)$/i;
 const SECOND_HALF_MARK = /^x$/i;
+export const SUFFIX = /^(SEQ|REP|COMBO|kp[YNT]+)$/i;
 
 function normalizeCharacters(text: string): string {
   return text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '').replace(/×/g, 'x').replace(/[≪«]/g, '<<');
@@ -61,18 +62,28 @@ function splitItems(line: string): string[][] {
 /**
  * Splits typed or pasted text into entries, without list numbers, bullets and protocol figures.
  * A number without punctuation is a list number only before a code, where it opens an item or continues the count.
+ * One that is a whole item must continue the count. The 2 of `2 x 2A` is not a list number.
  * `hasStepNumbers` also drops a dance chart's `4a`, which in other disciplines is an Axel.
  */
 export function splitEntries(text: string, hasStepNumbers: boolean): EntryText[] {
   const entries: EntryText[] = [];
-  let listNumber = NaN;
+  let listNumber = 0;
+  const items = normalizeCharacters(text)
+    .split(LINE_BREAK)
+    .flatMap(splitItems)
+    .filter((words) => words.length > 0);
 
-  for (const words of normalizeCharacters(text).split(LINE_BREAK).flatMap(splitItems)) {
+  for (const [itemIndex, words] of items.entries()) {
     for (const [index, word] of words.entries()) {
       const previousWord = words[index - 1] ?? '';
       const nextWord = words[index + 1] ?? '';
       const isNumber = /^\d+$/.test(word) || (hasStepNumbers && STEP_NUMBER.test(word));
-      if (isNumber && nextWord !== '' && (index === 0 || parseInt(word, 10) === listNumber + 1)) {
+      const continuesCount = parseInt(word, 10) === listNumber + 1;
+      const isListPosition =
+        nextWord === ''
+          ? index === 0 && continuesCount && itemIndex < items.length - 1
+          : !SECOND_HALF_MARK.test(nextWord) && (index === 0 || (continuesCount && listNumber > 0));
+      if (isNumber && isListPosition) {
         listNumber = parseInt(word, 10);
         continue;
       }
@@ -83,6 +94,7 @@ export function splitEntries(text: string, hasStepNumbers: boolean): EntryText[]
       const previousEntry = entries.at(-1);
       if (previousEntry && SECOND_HALF_MARK.test(bareWord)) previousEntry.isSecondHalf = true;
       else if (previousEntry && CALL.test(bareWord)) previousEntry.text += bareWord;
+      else if (previousEntry && SUFFIX.test(bareWord)) previousEntry.text += `+${bareWord}`;
       else entries.push({ text: bareWord, isSecondHalf: false, previousWord, nextWord });
     }
   }

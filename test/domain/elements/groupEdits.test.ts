@@ -5,7 +5,7 @@ import { assertValidElements } from '../../../src/domain/catalog/assertValidElem
 import { getCode } from '../../../src/domain/catalog/codes';
 import {
   addGroupMember,
-  assertGroupHasRoom,
+  assertGroupHasCapacity,
   deleteElement,
   dissolveGroup,
   joinNextEntry,
@@ -75,15 +75,15 @@ describe('addGroupMember', () => {
   });
 });
 
-describe('assertGroupHasRoom', () => {
+describe('assertGroupHasCapacity', () => {
   test.each(['3Lz', 'Eu', '3Lz+Eu', '3Lz+Eu+3S'])('accepts %s', (notation) => {
-    expect(() => assertGroupHasRoom(catalog, buildTypedProgram(notation).elements)).not.toThrow();
+    expect(() => assertGroupHasCapacity(catalog, buildTypedProgram(notation).elements)).not.toThrow();
   });
 
   test('refuses a combination lift of two lifts', () => {
     const { elements } = buildTypedProgram('RoLi4+SlLi4', { discipline: 'couples_dance' });
 
-    expect(() => assertGroupHasRoom(catalog, elements)).toThrow('A combination lift holds up to 2 lifts');
+    expect(() => assertGroupHasCapacity(catalog, elements)).toThrow('A combination lift holds up to 2 lifts');
   });
 });
 
@@ -102,6 +102,16 @@ describe('joinNextEntry', () => {
     const program = buildTypedProgram('3Lz 3T', {}, { 0: { startMs: 0 }, 1: { startMs: 900 } });
 
     expect(joinFirstEntries(program).elements[0].startMs).toBe(0);
+  });
+
+  test('lasts as many beats as the two entries did', () => {
+    const program = buildTypedProgram(
+      '3Lz 3T',
+      {},
+      { 0: { startBeat: 0, lengthBeats: 4 }, 1: { startBeat: 4, lengthBeats: 2 } },
+    );
+
+    expect(joinFirstEntries(program).elements[0]).toMatchObject({ startBeat: 0, lengthBeats: 6 });
   });
 
   test('refuses a spin', () => {
@@ -128,7 +138,7 @@ describe('deleteElement', () => {
     expect(formatProgram(deleteElement(program, program.elements[0].id))).toBe('2A');
   });
 
-  test("hands a group's marker and timing to its new first member", () => {
+  test("transfers a group's marker and timing to its new first member", () => {
     const program = buildTypedProgram('3Lz+3T+2T', {}, { 0: PLACEMENT });
 
     expect(deleteElement(program, program.elements[0].id).elements[0]).toMatchObject({ codeId: '3T', ...PLACEMENT });
