@@ -3,26 +3,26 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { VALUES_SEASON_NOTE } from '../../data/catalog';
+import { SCORING_RULES_TEXT } from '../../data/scoringRulesText';
 import { SCORING_RULES, type ScoringRules } from '../../domain/program/types';
 import { formatScore } from '../../domain/scoring/formatScore';
 import { useTryDispatch } from '../../hooks/elements/useTryDispatch';
 import { selectProgram } from '../../state/editorSelectors';
 import { setScoringRules } from '../../state/elementThunks';
 import { useAppSelector } from '../../state/hooks';
-import { selectIsuScore, selectSimpleScore } from '../../state/scoreSelectors';
+import { selectScoreByRules } from '../../state/scoreSelectors';
 import { radii, spacing } from '../../theme/tokens';
 import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 import { Sheet, type SheetVisibility } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { SCORING_RULES_TEXT } from './scoringRulesText';
 
 function RulesOption({ rules, onClose }: { rules: ScoringRules; onClose(): void }): ReactElement {
   const { colors } = useTheme();
   const tryDispatch = useTryDispatch();
   const isSelected = useAppSelector((state) => selectProgram(state).scoringRules === rules);
-  const totalText = formatScore(useAppSelector(rules === 'isu' ? selectIsuScore : selectSimpleScore).score);
+  const totalText = formatScore(useAppSelector((state) => selectScoreByRules(state, rules)).score);
   const { name, description } = SCORING_RULES_TEXT[rules];
 
   return (

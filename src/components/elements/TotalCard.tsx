@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { SCORING_RULES_TEXT } from '../../data/scoringRulesText';
 import type { ScoringRules } from '../../domain/program/types';
 import { formatScore, formatSignedScore } from '../../domain/scoring/formatScore';
 import { formatCount } from '../../domain/text/formatCount';
@@ -9,14 +10,13 @@ import { useTryDispatch } from '../../hooks/elements/useTryDispatch';
 import { selectProgram } from '../../state/editorSelectors';
 import { setScoringRules } from '../../state/elementThunks';
 import { useAppSelector } from '../../state/hooks';
-import { selectIsuScore, selectProgramScore, selectSimpleScore } from '../../state/scoreSelectors';
+import { selectProgramScore, selectScoreByRules } from '../../state/scoreSelectors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
 import { HeroCard } from '../common/HeroCard';
 import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { SCORING_RULES_TEXT } from './scoringRulesText';
 
 const CHIP_HEIGHT = 24;
 
@@ -56,9 +56,10 @@ function RulesChip({ rules, onPress }: { rules: ScoringRules; onPress(): void })
 function RulesComparison({ rules }: { rules: ScoringRules }): ReactElement | null {
   const { colors } = useTheme();
   const tryDispatch = useTryDispatch();
-  const totals = { simple: useAppSelector(selectSimpleScore).score, isu: useAppSelector(selectIsuScore).score };
-  if (totals.simple.equals(totals.isu)) return null;
-  const comparisonText = `${SCORING_RULES_TEXT[rules].name}: ${formatScore(totals[rules])}`;
+  const currentTotal = useAppSelector(selectProgramScore).score;
+  const otherTotal = useAppSelector((state) => selectScoreByRules(state, rules)).score;
+  if (otherTotal.equals(currentTotal)) return null;
+  const comparisonText = `${SCORING_RULES_TEXT[rules].name}: ${formatScore(otherTotal)}`;
 
   return (
     <Touchable

@@ -1,5 +1,5 @@
-import { VALUES_SEASON } from '../../data/catalog';
-import type { ScoringRules } from '../../domain/program/types';
+import type { ScoringRules } from '../domain/program/types';
+import { VALUES_SEASON } from './catalog';
 
 interface ScoringRulesText {
   name: string;
@@ -12,7 +12,7 @@ export const SCORING_RULES_TEXT: Record<ScoringRules, ScoringRulesText> = {
     name: 'Simple',
     chipLabel: 'Simple scoring',
     description:
-      'Each grade is worth 10 % of the base value. Jumps in a combination are graded one by one, and a sequence counts 80 %.',
+      'Each grade is worth 10\u00a0% of the base value. Jumps in a combination are graded one by one, and a sequence counts 80\u00a0%.',
   },
   isu: {
     name: `ISU ${VALUES_SEASON}`,
