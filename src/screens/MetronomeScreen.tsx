@@ -9,9 +9,10 @@ import { DancePresetCard } from '../components/metronome/DancePresetCard';
 import { MetronomeCard } from '../components/metronome/MetronomeCard';
 import { METRONOME_HELP } from '../data/help/metronomeHelp';
 import type { DancePreset } from '../domain/metronome/dancePreset';
+import { useMetronomeActions } from '../hooks/metronome/useMetronomeActions';
 import { useMetronomeLayout } from '../hooks/metronome/useMetronomeLayout';
 import { useMetronomePlayback } from '../hooks/metronome/useMetronomePlayback';
-import { useMetronomeActions, useMetronomeSettings } from '../hooks/metronome/useMetronomeSettings';
+import { useMetronomeSettings } from '../hooks/metronome/useMetronomeSettings';
 
 export function MetronomeScreen(): ReactElement {
   const { rhythm, presetName } = useMetronomeSettings();

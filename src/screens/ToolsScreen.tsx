@@ -12,7 +12,7 @@ import { BpmCalculator } from '../components/tools/BpmCalculator';
 import { TOOLS_HELP } from '../data/help/toolsHelp';
 import { limitTempo } from '../domain/metronome/tempo';
 import { useMessages } from '../hooks/common/useMessages';
-import { useMetronomeActions } from '../hooks/metronome/useMetronomeSettings';
+import { useMetronomeActions } from '../hooks/metronome/useMetronomeActions';
 
 const TOOL_OPTIONS = [
   { value: 'codeFinder', label: 'Code finder' },

@@ -24,11 +24,11 @@ export function createMetronomePlayback({ audioPlayer, fileStore }: Services): M
   const state = createObservableState<MetronomePlaybackState>({ isLoading: false, loadedRhythm: null });
   let latestRequestId = 0;
 
-  const holdsPlayer = (): boolean => audioPlayer.getStatus().track?.owner === 'metronome';
+  const ownsPlayer = (): boolean => audioPlayer.getStatus().track?.owner === 'metronome';
 
-  async function playFrom(rhythm: Rhythm, positionMs: number): Promise<void> {
+  async function playRhythm(rhythm: Rhythm, positionMs: number): Promise<void> {
     const requestId = (latestRequestId += 1);
-    const isCurrent = (): boolean => requestId === latestRequestId && holdsPlayer();
+    const isCurrent = (): boolean => requestId === latestRequestId && ownsPlayer();
     try {
       const uri = cacheClickTrack(fileStore, createClickLoop(rhythm));
       state.update({ isLoading: true, loadedRhythm: rhythm });
@@ -44,17 +44,17 @@ export function createMetronomePlayback({ audioPlayer, fileStore }: Services): M
 
   return {
     state,
-    start: (rhythm) => playFrom(rhythm, 0),
+    start: (rhythm) => playRhythm(rhythm, 0),
     async changeRhythm(rhythm) {
-      if (!holdsPlayer() || !audioPlayer.getStatus().isPlaying) return;
+      if (!ownsPlayer() || !audioPlayer.getStatus().isPlaying) return;
       audioPlayer.pause();
       const beatInBar = getBeatInBar(audioPlayer.getPositionMs(), state.get().loadedRhythm ?? rhythm);
-      await playFrom(rhythm, getResumePositionMs(beatInBar, rhythm));
+      await playRhythm(rhythm, getResumePositionMs(beatInBar, rhythm));
     },
     stop() {
       latestRequestId += 1;
       state.update({ isLoading: false });
-      if (holdsPlayer()) audioPlayer.pause();
+      if (ownsPlayer()) audioPlayer.pause();
     },
   };
 }

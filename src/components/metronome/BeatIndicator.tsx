@@ -16,16 +16,16 @@ interface BeatLightProps {
 
 function BeatLight({ beatIndex, currentBeatIndex }: BeatLightProps): ReactElement {
   const { colors } = useTheme();
-  const litStyle = useAnimatedStyle(() => ({ opacity: currentBeatIndex.get() === beatIndex ? 1 : 0 }));
+  const activeStyle = useAnimatedStyle(() => ({ opacity: currentBeatIndex.get() === beatIndex ? 1 : 0 }));
   const isAccented = beatIndex === 0;
-  const litColor = isAccented ? colors.text : colors.primary;
+  const activeColor = isAccented ? colors.text : colors.primary;
 
   return (
     <View style={styles.light}>
       <View style={[styles.dot, isAccented && styles.accentedDot, { backgroundColor: colors.disabled }]} />
       <Animated.View
         testID={`beat-light-${beatIndex + 1}`}
-        style={[StyleSheet.absoluteFill, styles.light, { backgroundColor: litColor }, litStyle]}
+        style={[StyleSheet.absoluteFill, styles.light, { backgroundColor: activeColor }, activeStyle]}
       >
         <Text variant="title" color="onPrimary" isFigure>
           {beatIndex + 1}

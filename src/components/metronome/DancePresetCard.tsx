@@ -24,19 +24,19 @@ export const DancePresetCard = memo(function DancePresetCard(props: DancePresetC
   const scrollRef = useRef<ScrollView>(null);
   const rowOffsets = useRef(new Map<string, number>());
 
-  function revealRow(name: string): void {
+  function scrollToRow(name: string): void {
     scrollRef.current?.scrollTo({ y: rowOffsets.current.get(name), animated: false });
   }
 
   function recordRowLayout(name: string, { nativeEvent: { layout } }: LayoutChangeEvent): void {
     // The offset leaves the previous row in view.
     rowOffsets.current.set(name, Math.max(0, layout.y - layout.height));
-    if (name === selectedName) revealRow(name);
+    if (name === selectedName) scrollToRow(name);
   }
 
   function selectSearchResult(preset: DancePreset): void {
     onSelect(preset);
-    revealRow(preset.name);
+    scrollToRow(preset.name);
   }
 
   const rows = dancePresets.map((preset, index) => (

@@ -4,7 +4,7 @@ import Animated, { type SharedValue, useAnimatedProps, useAnimatedStyle } from '
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../context/ThemeContext';
-import { DIAL_SWEEP_DEGREES, getDialAngle, getDialOffset, getTempoFraction } from '../../domain/metronome/dial';
+import { getDialAngle, getDialArcLength, getDialOffset, getTempoFraction } from '../../domain/metronome/dial';
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../domain/metronome/tempo';
 import { radii } from '../../theme/tokens';
 
@@ -36,7 +36,7 @@ export const DialFace = memo(function DialFace({ size, radius, fraction }: DialF
   }
 
   const arcPath = `M${formatPoint(0, radius)}A${radius} ${radius} 0 1 1 ${formatPoint(1, radius)}`;
-  const arcLength = (radius * DIAL_SWEEP_DEGREES * Math.PI) / 180;
+  const arcLength = getDialArcLength(radius);
   const tickPath = TICK_TEMPOS_BPM.map((tempoBpm, index) => {
     const tickFraction = getTempoFraction(tempoBpm);
     const innerRadius = radius - TICK_INSET - (index % 2 === 0 ? 5 : 2);

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { type LimitedTempo, type Rhythm, SIGNATURES } from '../../domain/metronome/tempo';
 import { useMessages } from '../../hooks/common/useMessages';
+import { useMetronomeActions } from '../../hooks/metronome/useMetronomeActions';
 import type { MetronomeLayout } from '../../hooks/metronome/useMetronomeLayout';
 import type { MetronomeControls } from '../../hooks/metronome/useMetronomePlayback';
-import { useMetronomeActions } from '../../hooks/metronome/useMetronomeSettings';
 import { radii, spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -18,7 +18,7 @@ import { TempoEntrySheet } from './TempoEntrySheet';
 const SIGNATURE_OPTIONS = SIGNATURES.map((signature) => ({ value: signature, label: signature }));
 const INDICATOR_HEIGHT_RATIO = 0.19;
 /** The width that the steppers need beside the dial. */
-const STEPPER_ALLOWANCE = 68;
+const STEPPERS_WIDTH = 68;
 
 interface MetronomeCardProps {
   rhythm: Rhythm;
@@ -28,7 +28,7 @@ interface MetronomeCardProps {
 }
 
 export function MetronomeCard({ rhythm, presetName, controls, layout }: MetronomeCardProps): ReactElement {
-  const { isRunning, audibleRhythm, toggle } = controls;
+  const { isRunning, audibleRhythm, togglePlayback } = controls;
   const { isSideways, dialSize } = layout;
   const { previewTempo, setTempo, setSignature } = useMetronomeActions();
   const { showMessage } = useMessages();
@@ -42,7 +42,7 @@ export function MetronomeCard({ rhythm, presetName, controls, layout }: Metronom
 
   return (
     <Card style={[styles.card, isSideways && styles.sidewaysCard]}>
-      <View style={isSideways && { width: dialSize + STEPPER_ALLOWANCE }}>
+      <View style={isSideways && { width: dialSize + STEPPERS_WIDTH }}>
         <TempoDial
           size={dialSize}
           tempoBpm={rhythm.tempoBpm}
@@ -67,7 +67,7 @@ export function MetronomeCard({ rhythm, presetName, controls, layout }: Metronom
         <Button
           label={isRunning ? 'Stop' : 'Start'}
           icon={isRunning ? 'stop' : 'play'}
-          onPress={toggle}
+          onPress={togglePlayback}
           style={styles.toggle}
         />
       </View>

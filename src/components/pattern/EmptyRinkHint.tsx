@@ -47,7 +47,7 @@ export function EmptyRinkHint({ inkPaths, rinkWidth }: { inkPaths: InkPaths; rin
           {TITLES[partnerView]}
         </Text>
         <Text variant="secondary" maxFontSizeMultiplier={1.3} style={styles.text}>
-          Draw with one finger.{'\n'}Zoom with two.
+          One finger draws.{'\n'}Two fingers zoom.
         </Text>
       </View>
     </Animated.View>
@@ -56,6 +56,12 @@ export function EmptyRinkHint({ inkPaths, rinkWidth }: { inkPaths: InkPaths; rin
 
 const styles = StyleSheet.create({
   container: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
-  hint: { alignItems: 'center', gap: spacing.xs, padding: spacing.md, borderRadius: radii.hero },
+  hint: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+    borderRadius: radii.hero,
+  },
   text: { textAlign: 'center' },
 });

@@ -26,7 +26,7 @@ export function MarkerBar({ entry }: { entry: ProgramEntry }): ReactElement {
   const isPlaced = entry.members[0].marker !== null;
   const text = formatEntry(catalog, entry.members);
 
-  const shiftBy = (meters: number): boolean =>
+  const shiftSelectedMarker = (meters: number): boolean =>
     editProgram((program) => shiftMarker(program, entry, partnerView, meters));
 
   function placeOnLine(): void {
@@ -37,8 +37,16 @@ export function MarkerBar({ entry }: { entry: ProgramEntry }): ReactElement {
 
   const actions = isPlaced ? (
     <>
-      <IconButton icon="play-back-outline" label="Move back along the line" onPress={() => shiftBy(-SHIFT_METERS)} />
-      <IconButton icon="play-forward-outline" label="Move on along the line" onPress={() => shiftBy(SHIFT_METERS)} />
+      <IconButton
+        icon="play-back-outline"
+        label="Move back along the line"
+        onPress={() => shiftSelectedMarker(-SHIFT_METERS)}
+      />
+      <IconButton
+        icon="play-forward-outline"
+        label="Move on along the line"
+        onPress={() => shiftSelectedMarker(SHIFT_METERS)}
+      />
       <IconButton
         icon="file-tray-outline"
         label="Return to the tray"

@@ -10,6 +10,7 @@ import { useToolGesture } from '../../hooks/pattern/useToolGesture';
 import { useTrayDrag } from '../../hooks/pattern/useTrayDrag';
 import { selectProgram } from '../../state/editorSelectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { selectHasBackground, selectIsBackgroundPanelOpen } from '../../state/patternSelectors';
 import { setPanel } from '../../state/slices/patternToolsSlice';
 import { spacing } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
@@ -28,8 +29,8 @@ export function PatternPane({ renderOverlay }: RinkOverlayProps): ReactElement {
   const { colors } = useTheme();
   const { isShort } = useWindowLayout();
   const { pickBackground, isPicking, isDenied, dismissDenial } = useBackgroundPicker();
-  const hasBackground = useAppSelector((state) => selectProgram(state).backgroundPath !== null);
-  const isBackgroundPanelOpen = useAppSelector((state) => state.patternTools.panel === 'background') && hasBackground;
+  const hasBackground = useAppSelector(selectHasBackground);
+  const isBackgroundPanelOpen = useAppSelector(selectIsBackgroundPanelOpen);
   const storedOpacity = useAppSelector((state) => selectProgram(state).backgroundOpacity);
   const backgroundOpacity = useSharedValue(storedOpacity);
   const [canvasSize, setCanvasSize] = useState({ width: 0, height: 0 });

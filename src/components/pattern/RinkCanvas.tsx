@@ -10,9 +10,8 @@ import { useLiveInk } from '../../hooks/pattern/useLiveInk';
 import { useMarkerLayout } from '../../hooks/pattern/useMarkerLayout';
 import type { RinkViewport } from '../../hooks/pattern/useRinkViewport';
 import type { ToolControls, ToolDisplay } from '../../hooks/pattern/useToolGesture';
-import { selectProgram } from '../../state/editorSelectors';
 import { useAppSelector } from '../../state/hooks';
-import { selectPlacedEntries, selectVisibleStrokes } from '../../state/patternSelectors';
+import { selectHasBackground, selectPlacedEntries, selectVisibleStrokes } from '../../state/patternSelectors';
 import type { RootState } from '../../state/store';
 import { spacing } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
@@ -39,12 +38,12 @@ interface RinkCanvasProps extends RinkOverlayProps {
 
 function selectIsRinkEmpty(state: RootState): boolean {
   const itemCount = selectVisibleStrokes(state).length + selectPlacedEntries(state).length;
-  return itemCount === 0 && selectProgram(state).backgroundPath === null;
+  return itemCount === 0 && !selectHasBackground(state);
 }
 
 export function RinkCanvas(props: RinkCanvasProps): ReactElement {
   const { viewport, toolControls, display, backgroundOpacity, renderOverlay } = props;
-  const { fit, projection, liveProjection, isZoomed, refit } = viewport;
+  const { fit, projection, liveProjection, isZoomed, resetViewport } = viewport;
   const { inkPaths, ...inkControls } = useLiveInk(liveProjection);
   const { markers, dotPoints } = useMarkerLayout(viewport);
   const gesture = useCanvasGesture(viewport, markers, inkControls, toolControls);
@@ -94,8 +93,8 @@ export function RinkCanvas(props: RinkCanvasProps): ReactElement {
         label="Fit the whole rink"
         variant="raised"
         disabled={!isZoomed}
-        onPress={refit}
-        style={styles.refitButton}
+        onPress={resetViewport}
+        style={styles.resetButton}
       />
     </>
   );
@@ -103,5 +102,5 @@ export function RinkCanvas(props: RinkCanvasProps): ReactElement {
 
 const styles = StyleSheet.create({
   layers: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  refitButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+  resetButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 });

@@ -4,9 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { PARTNER_LABELS } from '../../domain/program/labels';
 import { PARTNERS } from '../../domain/program/types';
 import type { TrayGestures } from '../../hooks/pattern/useTrayDrag';
-import { selectPartnerView, selectProgram } from '../../state/editorSelectors';
+import { selectPartnerView } from '../../state/editorSelectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { selectPlacingEntry, selectSelectedPlacedEntry, selectUnplacedEntries } from '../../state/patternSelectors';
+import {
+  selectIsBackgroundPanelOpen,
+  selectPlacingEntry,
+  selectSelectedPlacedEntry,
+  selectUnplacedEntries,
+} from '../../state/patternSelectors';
 import { setPartnerView } from '../../state/slices/editorSlice';
 import { setEraseMode } from '../../state/slices/patternToolsSlice';
 import { spacing } from '../../theme/tokens';
@@ -32,11 +37,11 @@ export function ToolOptions({
   const dispatch = useAppDispatch();
   const { tool, panel, eraseMode } = useAppSelector((state) => state.patternTools);
   const partnerView = useAppSelector(selectPartnerView);
-  const hasBackground = useAppSelector((state) => selectProgram(state).backgroundPath !== null);
+  const isBackgroundPanelOpen = useAppSelector(selectIsBackgroundPanelOpen);
   const unplacedEntries = useAppSelector(selectUnplacedEntries);
   const activeEntry = useAppSelector((state) => selectPlacingEntry(state) ?? selectSelectedPlacedEntry(state));
 
-  if (panel === 'background' && hasBackground) return <BackgroundBar {...backgroundControls} />;
+  if (isBackgroundPanelOpen) return <BackgroundBar {...backgroundControls} />;
   if (panel === 'partner') {
     return (
       <View style={styles.inset}>

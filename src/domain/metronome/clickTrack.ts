@@ -22,7 +22,7 @@ function synthesizeClick(frequencyHz: number, amplitude: number): Int16Array {
 
 // Both pitches lie near the ear's most sensitive band and above the rumble of a rink's plant.
 const ACCENTED_CLICK = synthesizeClick(2640, 1);
-const PLAIN_CLICK = synthesizeClick(1760, 0.75);
+const UNACCENTED_CLICK = synthesizeClick(1760, 0.75);
 
 /** Returns a WAV file of `barCount` whole bars, with beat 1 of each accented and the first click at time 0. */
 export function renderClickTrack({ tempoBpm, signature, barCount }: ClickTrack): Uint8Array {
@@ -33,7 +33,7 @@ export function renderClickTrack({ tempoBpm, signature, barCount }: ClickTrack):
 
   const { bytes, samples } = createSilentWav(getSampleIndex(beatCount), SAMPLE_RATE_HZ);
   for (let beatIndex = 0; beatIndex < beatCount; beatIndex += 1) {
-    samples.set(beatIndex % beatsPerBar === 0 ? ACCENTED_CLICK : PLAIN_CLICK, getSampleIndex(beatIndex));
+    samples.set(beatIndex % beatsPerBar === 0 ? ACCENTED_CLICK : UNACCENTED_CLICK, getSampleIndex(beatIndex));
   }
   return bytes;
 }

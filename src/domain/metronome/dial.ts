@@ -1,7 +1,8 @@
+import { clampValue } from '../pattern/geometry';
 import { clampTempo, MAX_TEMPO_BPM, MIN_TEMPO_BPM } from './tempo';
 
 /** The dial's arc is centred on 12 o'clock. A fraction of 0 is its left end and 1 its right end. */
-export const DIAL_SWEEP_DEGREES = 270;
+const DIAL_SWEEP_DEGREES = 270;
 
 const TEMPO_RANGE_BPM = MAX_TEMPO_BPM - MIN_TEMPO_BPM;
 
@@ -31,6 +32,11 @@ export function getDialOffset(fraction: number, radius: number): DialOffset {
   return { x: radius * Math.sin(radians), y: -radius * Math.cos(radians) };
 }
 
+export function getDialArcLength(radius: number): number {
+  'worklet';
+  return (radius * DIAL_SWEEP_DEGREES * Math.PI) / 180;
+}
+
 /** Returns the fraction in the direction of `offset`. It is below 0 or above 1 in the gap between the arc's ends. */
 function getUnclampedFraction({ x, y }: DialOffset): number {
   'worklet';
@@ -40,7 +46,7 @@ function getUnclampedFraction({ x, y }: DialOffset): number {
 /** Returns whether `offset` is within `tolerance` of the arc of `radius`. */
 export function isOnDialArc(offset: DialOffset, radius: number, tolerance: number): boolean {
   'worklet';
-  const overshoot = tolerance / ((radius * DIAL_SWEEP_DEGREES * Math.PI) / 180);
+  const overshoot = tolerance / getDialArcLength(radius);
   const isBetweenEnds = Math.abs(getUnclampedFraction(offset) - 0.5) <= 0.5 + overshoot;
   return isBetweenEnds && Math.abs(Math.hypot(offset.x, offset.y) - radius) <= tolerance;
 }
@@ -48,7 +54,7 @@ export function isOnDialArc(offset: DialOffset, radius: number, tolerance: numbe
 /** Returns the fraction for a drag at `offset`. A drag that runs past an end stays there rather than crossing the gap. */
 export function getDraggedFraction(offset: DialOffset, previousFraction: number | null): number {
   'worklet';
-  const fraction = Math.min(1, Math.max(0, getUnclampedFraction(offset)));
+  const fraction = clampValue(getUnclampedFraction(offset), 0, 1);
   const hasCrossedGap = previousFraction !== null && Math.abs(fraction - previousFraction) > 0.5;
   return hasCrossedGap ? Math.round(previousFraction) : fraction;
 }

@@ -7,12 +7,12 @@ import { createPartnerPath, getLocationAtDistance, listVisibleStrokes, type Skat
 const NO_PATTERN_MESSAGE = 'Draw a pattern first';
 
 /** Spreads each run of unplaced `entries` evenly between its placed neighbours, or the ends of `path`. */
-function spreadEntries(program: Program, entries: ProgramEntry[], path: SkatingPath): Program {
+function distributeEntries(program: Program, entries: ProgramEntry[], path: SkatingPath): Program {
   const changes = new Map<string, { marker: Marker }>();
   let unplacedIds: string[] = [];
   let startDistance = 0;
 
-  function spreadUpTo(endDistance: number): void {
+  function distributeUnplacedIds(endDistance: number): void {
     const spacing = (endDistance - startDistance) / (unplacedIds.length + 1);
     unplacedIds.forEach((id, index) => {
       const location = getLocationAtDistance(path, startDistance + spacing * (index + 1));
@@ -25,9 +25,9 @@ function spreadEntries(program: Program, entries: ProgramEntry[], path: SkatingP
   for (const { id, members } of entries) {
     const { marker } = members[0];
     if (marker === null) unplacedIds.push(id);
-    else spreadUpTo(getMarkerDistance(program.strokes, path, marker));
+    else distributeUnplacedIds(getMarkerDistance(program.strokes, path, marker));
   }
-  spreadUpTo(path.lengthMeters);
+  distributeUnplacedIds(path.lengthMeters);
   return { ...program, elements: updateElements(program.elements, changes) };
 }
 
@@ -39,9 +39,10 @@ export function autoplaceEntries(program: Program, partnerView: Partner): Progra
   if (listVisibleStrokes(program.strokes, partnerView).length === 0) throw new RefusalError(NO_PATTERN_MESSAGE);
   const partners: Partner[] = partnerView === 'both' ? ['man', 'lady'] : [partnerView];
   return partners.reduce((placedProgram, partner) => {
+    const entries = listEntries(placedProgram.elements, partner);
+    if (entries.every(({ members }) => members[0].marker !== null)) return placedProgram;
     const path = createPartnerPath(program.strokes, partner);
-    if (path.strokes.length === 0) return placedProgram;
-    return spreadEntries(placedProgram, listEntries(placedProgram.elements, partner), path);
+    return path.strokes.length === 0 ? placedProgram : distributeEntries(placedProgram, entries, path);
   }, program);
 }
 

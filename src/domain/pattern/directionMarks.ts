@@ -46,12 +46,12 @@ function createArrow(path: SkatingPath, distance: number, scale: number): Direct
   const tip = getPointAtDistance(path, distance);
   const head = convertToMeters(tip);
   const tail = convertToMeters(getPointAtDistance(path, distance - ARROW_LENGTH / scale));
-  const [leftWing, rightWing] = [1, -1].map((side) => {
+  const [leftCorner, rightCorner] = [1, -1].map((side) => {
     const ratio = (side * ARROW_HALF_WIDTH) / ARROW_LENGTH;
     return convertFromMeters({ x: tail.x - (head.y - tail.y) * ratio, y: tail.y + (head.x - tail.x) * ratio });
   });
   const strokeIndex = findFractionalIndex(path.firstPointIndexes, findFractionalIndex(path.distances, distance));
-  return { stroke: path.strokes[Math.floor(strokeIndex)], pathData: formatPathData([leftWing, tip, rightWing]) };
+  return { stroke: path.strokes[Math.floor(strokeIndex)], pathData: formatPathData([leftCorner, tip, rightCorner]) };
 }
 
 function isNearlyStraight(path: SkatingPath, distance: number, scale: number): boolean {
@@ -69,7 +69,7 @@ export function listDirectionArrows(strokes: Stroke[], scale: number, markerPoin
 
   return paths.flatMap((path) => {
     if (path.lengthMeters * scale < MIN_LINE_LENGTH) return [];
-    const isClear = (distance: number): boolean => {
+    const avoidsMarkers = (distance: number): boolean => {
       if (distance * scale < ARROW_LENGTH || distance > path.lengthMeters) return false;
       const point = getPointAtDistance(path, distance);
       return markerPoints.every((markerPoint) => getDistanceMeters(markerPoint, point) * scale > MARKER_CLEARANCE);
@@ -79,8 +79,8 @@ export function listDirectionArrows(strokes: Stroke[], scale: number, markerPoin
       const evenDistance = ((index + 0.5) * path.lengthMeters) / arrowCount;
       const candidates = ARROW_SHIFTS.map((shift) => evenDistance + shift / scale);
       const distance =
-        candidates.find((candidate) => isClear(candidate) && isNearlyStraight(path, candidate, scale)) ??
-        candidates.find(isClear);
+        candidates.find((candidate) => avoidsMarkers(candidate) && isNearlyStraight(path, candidate, scale)) ??
+        candidates.find(avoidsMarkers);
       return distance === undefined ? [] : [createArrow(path, distance, scale)];
     }).flat();
   });

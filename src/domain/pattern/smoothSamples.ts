@@ -57,7 +57,7 @@ function splitAtCusps(samples: Vector[]): Vector[][] {
     wasSharp = isSharp;
   }
   const startIndexes = [0, ...cusps.map(({ index }) => index)];
-  return startIndexes.map((start, position) => samples.slice(start, (cusps[position]?.index ?? samples.length) + 1));
+  return startIndexes.map((start, cuspIndex) => samples.slice(start, (cusps[cuspIndex]?.index ?? samples.length) + 1));
 }
 
 /** Chaikin's algorithm. It rounds the widely spaced samples of a fast swipe into the curve that the live ink showed. */

@@ -29,13 +29,13 @@ interface DialGesture {
 }
 
 export function useDialGesture({ tempoBpm, center, radius, onPreview, onCommit }: DialGestureOptions): DialGesture {
-  const restingFraction = useSharedValue(getTempoFraction(tempoBpm));
+  const committedFraction = useSharedValue(getTempoFraction(tempoBpm));
   const draggedFraction = useSharedValue<number | null>(null);
-  const fraction = useDerivedValue(() => draggedFraction.get() ?? restingFraction.get());
+  const fraction = useDerivedValue(() => draggedFraction.get() ?? committedFraction.get());
 
   useEffect(() => {
-    restingFraction.set(withTiming(getTempoFraction(tempoBpm), { duration: MOTION_DURATION_MS }));
-  }, [tempoBpm, restingFraction]);
+    committedFraction.set(withTiming(getTempoFraction(tempoBpm), { duration: MOTION_DURATION_MS }));
+  }, [tempoBpm, committedFraction]);
 
   const gesture = useMemo(() => {
     function getOffset({ x, y }: DialOffset): DialOffset {
@@ -48,7 +48,7 @@ export function useDialGesture({ tempoBpm, center, radius, onPreview, onCommit }
       return isOnDialArc(getOffset(touch), radius, MIN_TOUCH_SIZE / 2);
     }
 
-    function dragTo(touch: DialOffset): void {
+    function updateDraggedFraction(touch: DialOffset): void {
       'worklet';
       const previousFraction = draggedFraction.get();
       const nextFraction = getDraggedFraction(getOffset(touch), previousFraction);
@@ -68,19 +68,19 @@ export function useDialGesture({ tempoBpm, center, radius, onPreview, onCommit }
         if (!isOnArc(event.changedTouches[0])) stateManager.fail();
       })
       .onBegin((event) => {
-        if (isOnArc(event)) dragTo(event);
+        if (isOnArc(event)) updateDraggedFraction(event);
       })
       .onUpdate((event) => {
-        if (draggedFraction.get() !== null) dragTo(event);
+        if (draggedFraction.get() !== null) updateDraggedFraction(event);
       })
       .onFinalize(() => {
         const finalFraction = draggedFraction.get();
         if (finalFraction === null) return;
-        restingFraction.set(finalFraction);
+        committedFraction.set(finalFraction);
         draggedFraction.set(null);
         scheduleOnRN(onCommit, getFractionTempo(finalFraction));
       });
-  }, [center, radius, onPreview, onCommit, draggedFraction, restingFraction]);
+  }, [center, radius, onPreview, onCommit, draggedFraction, committedFraction]);
 
   return { gesture, fraction };
 }

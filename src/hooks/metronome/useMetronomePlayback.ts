@@ -14,7 +14,7 @@ export interface MetronomeControls {
   isRunning: boolean;
   /** The rhythm that can be heard, or null in silence. */
   audibleRhythm: Rhythm | null;
-  toggle(): void;
+  togglePlayback(): void;
 }
 
 /** Plays `rhythm` on request, and follows its changes while playing. */
@@ -37,10 +37,10 @@ export function useMetronomePlayback(rhythm: Rhythm): MetronomeControls {
     return () => clearTimeout(timer);
   }, [isOutdated, rhythm, playback, showError]);
 
-  function toggle(): void {
+  function togglePlayback(): void {
     if (isRunning) playback.stop();
     else playback.start(rhythm).catch((error) => showError(error, FAILURE_MESSAGE));
   }
 
-  return { isRunning, audibleRhythm: isPlaying ? loadedRhythm : null, toggle };
+  return { isRunning, audibleRhythm: isPlaying ? loadedRhythm : null, togglePlayback };
 }

@@ -27,7 +27,7 @@ export interface RinkViewport {
   updatePinch(touches: Vector[]): void;
   /** A worklet. */
   endPinch(): void;
-  refit(): void;
+  resetViewport(): void;
 }
 
 export function useRinkViewport(size: Size): RinkViewport {
@@ -66,11 +66,11 @@ export function useRinkViewport(size: Size): RinkViewport {
     publishViewport();
   }
 
-  function refit(): void {
+  function resetViewport(): void {
     liveViewport.set(FITTED_VIEWPORT);
     publishedViewport.set(FITTED_VIEWPORT);
     setViewport(FITTED_VIEWPORT);
   }
 
-  return { size, fit, projection, liveProjection, isZoomed: viewport.zoom > 1, updatePinch, endPinch, refit };
+  return { size, fit, projection, liveProjection, isZoomed: viewport.zoom > 1, updatePinch, endPinch, resetViewport };
 }

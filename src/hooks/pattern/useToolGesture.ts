@@ -1,8 +1,12 @@
 import { useMemo, useState } from 'react';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 
-import { getDistanceMeters } from '../../domain/pattern/rink';
-import { TAP_SLOP, type ToolFrame, type ToolGesture, type ToolPreview } from '../../domain/pattern/tools/toolGesture';
+import {
+  isWithinTapSlop,
+  type ToolFrame,
+  type ToolGesture,
+  type ToolPreview,
+} from '../../domain/pattern/tools/toolGesture';
 import type { Point, Program } from '../../domain/program/types';
 import { selectProgram, selectSelectedEntryId } from '../../state/editorSelectors';
 import type { ProgramEdit } from '../../state/editorThunks';
@@ -65,7 +69,7 @@ function createToolControls(
     },
     moveTool(point) {
       if (touch === null) return;
-      touch.isTap &&= getDistanceMeters(touch.point, point) * touch.scale <= TAP_SLOP;
+      touch.isTap &&= isWithinTapSlop(touch.point, point, touch.scale);
       touch.frame.set(touch.gesture.addSample(point));
       const preview = touch.gesture.getPreview();
       if (preview === touch.preview) return;

@@ -1,6 +1,7 @@
 import { startErase } from '../../../src/domain/pattern/tools/erase';
 import {
   applyGesture,
+  buildLine,
   buildMarker,
   buildStraightLine,
   listMarkerPositions,
@@ -79,10 +80,24 @@ describe('part', () => {
     ]);
   });
 
-  test('leaves no speck at the end of a stroke', () => {
+  test('removes a short remnant at the end of a stroke', () => {
     const program = buildProgram({ strokes: [buildStraightLine(10, 50)] });
 
     expect(listStrokeEnds(erase(program, 'part', [[48, 15]]))).toEqual([[10, 46.6]]);
+  });
+
+  test('removes the tip of a cusp whose two sides are cut', () => {
+    const program = buildProgram({
+      strokes: [
+        buildLine([
+          [10, 15],
+          [32.3, 15],
+          [10, 15.5],
+        ]),
+      ],
+    });
+
+    expect(erase(program, 'part', SWIPE_ACROSS).strokes).toHaveLength(2);
   });
 
   test('moves a marker beyond the cut to the second piece', () => {

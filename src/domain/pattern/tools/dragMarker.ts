@@ -1,8 +1,7 @@
 import type { ProgramEntry } from '../../program/entries';
 import type { Marker, Point } from '../../program/types';
 import { getMarkerPoint, setMarker, snapMarker } from '../markers';
-import { getDistanceMeters } from '../rink';
-import { TAP_SLOP, type ToolGesture, type ToolScene } from './toolGesture';
+import { isWithinTapSlop, type ToolGesture, type ToolScene } from './toolGesture';
 
 /** In screen points. */
 const SNAP_RADIUS = 18;
@@ -17,7 +16,7 @@ export function startMarkerDrag(scene: ToolScene, startPoint: Point, entry: Prog
 
   return {
     addSample(point) {
-      const isTap = marker === null && placedPoint && getDistanceMeters(startPoint, point) * scale <= TAP_SLOP;
+      const isTap = marker === null && placedPoint && isWithinTapSlop(startPoint, point, scale);
       if (isTap) return { markerPoints: [origin] };
       const target = { x: origin.x + point.x - startPoint.x, y: origin.y + point.y - startPoint.y };
       marker = snapMarker(strokes, entry, partnerView, target, SNAP_RADIUS / scale);

@@ -1,15 +1,15 @@
 import type { Point, Stroke } from '../../program/types';
 import { type Interval, invertIntervals, slicePolyline } from '../geometry';
 import { createPiece, replaceStrokes, type StrokePiece } from '../replaceStrokes';
-import { createSkatingPath } from '../skatingPath';
+import { getDistanceMeters } from '../rink';
 import { findErasedIntervals } from './eraserGeometry';
 import { addToSelection, getSelectionPathData, type StrokeParts, type StrokeSelection } from './strokeSelection';
 import type { ToolGesture, ToolPreview, ToolScene } from './toolGesture';
 
 // Sizes in screen points.
 export const ERASER_RADIUS = 14;
-/** A shorter remnant would look like a speck, so it is erased too. */
-const MIN_PIECE_LENGTH = 12;
+/** A remnant that stays this near to its first point is erased too, because it renders as a dot. */
+const MIN_PIECE_EXTENT = 12;
 
 export type EraseMode = 'whole' | 'part';
 
@@ -24,12 +24,14 @@ function createEraserSweep({ strokes, scale }: ToolScene): (point: Point) => Map
 }
 
 function startWholeErase(scene: ToolScene): ToolGesture {
-  const sweepTo = createEraserSweep(scene);
+  const findSweptIntervals = createEraserSweep(scene);
   let preview = { fadedStrokeIds: new Set<string>(), cursorRadius: ERASER_RADIUS };
 
   return {
     addSample(point) {
-      const addedIds = [...sweepTo(point).keys()].map(({ id }) => id).filter((id) => !preview.fadedStrokeIds.has(id));
+      const addedIds = [...findSweptIntervals(point).keys()]
+        .map(({ id }) => id)
+        .filter((id) => !preview.fadedStrokeIds.has(id));
       if (addedIds.length > 0) {
         preview = { ...preview, fadedStrokeIds: new Set([...preview.fadedStrokeIds, ...addedIds]) };
       }
@@ -41,21 +43,24 @@ function startWholeErase(scene: ToolScene): ToolGesture {
 }
 
 function listRemainingPieces({ stroke, intervals }: StrokeParts, scale: number, createId: () => string): StrokePiece[] {
-  const getLength = (interval: Interval): number =>
-    createSkatingPath([{ ...stroke, points: slicePolyline(stroke.points, interval) }]).lengthMeters * scale;
+  function exceedsMinExtent(interval: Interval): boolean {
+    const points = slicePolyline(stroke.points, interval);
+    return points.some((point) => getDistanceMeters(points[0], point) * scale >= MIN_PIECE_EXTENT);
+  }
+
   return invertIntervals(intervals, stroke.points.length - 1)
-    .filter((interval) => getLength(interval) >= MIN_PIECE_LENGTH)
+    .filter(exceedsMinExtent)
     .map((interval, index) => createPiece(stroke, interval, { id: index === 0 ? stroke.id : createId() }));
 }
 
 function startPartErase(scene: ToolScene): ToolGesture {
-  const sweepTo = createEraserSweep(scene);
+  const findSweptIntervals = createEraserSweep(scene);
   const selection: StrokeSelection = new Map();
   const preview: ToolPreview = { lines: [{ colour: null, isDashed: false }], cursorRadius: ERASER_RADIUS };
 
   return {
     addSample(point) {
-      sweepTo(point).forEach((intervals, stroke) => addToSelection(selection, stroke, intervals));
+      findSweptIntervals(point).forEach((intervals, stroke) => addToSelection(selection, stroke, intervals));
       return { linePaths: [getSelectionPathData(selection)], cursorPoint: point };
     },
     getPreview: () => preview,

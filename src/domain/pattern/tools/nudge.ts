@@ -47,12 +47,12 @@ interface Section {
 function createSection(
   path: SkatingPath,
   stroke: Stroke,
-  reach: Interval,
+  coveredInterval: Interval,
   grabDistance: number,
   scale: number,
 ): Section {
   const firstPointIndex = path.firstPointIndexes[path.strokes.indexOf(stroke)];
-  const interval = { start: Math.floor(reach.start), end: Math.ceil(reach.end) };
+  const interval = { start: Math.floor(coveredInterval.start), end: Math.ceil(coveredInterval.end) };
   const sourceIndexes = [];
   for (let index = interval.start; index < interval.end; index += 1) {
     const length = getDistanceMeters(stroke.points[index], stroke.points[index + 1]) * scale;

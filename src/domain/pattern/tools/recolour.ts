@@ -12,11 +12,11 @@ import {
 } from '../skatingPath';
 import { findNearestLocation, projectOntoSegment, type StrokeLocation } from '../strokeSearch';
 import { addToSelection, getSelectionPathData, type StrokeParts, type StrokeSelection } from './strokeSelection';
-import { TAP_SLOP, type ToolGesture, type ToolPreview, type ToolScene } from './toolGesture';
+import { isWithinTapSlop, type ToolGesture, type ToolPreview, type ToolScene } from './toolGesture';
 
 // Sizes in screen points.
 const BRUSH_RADIUS = 22;
-/** The brush must travel this far along a line, so that crossing one leaves no speck. */
+/** The brush must travel this far along a line, so that crossing one colours nothing. */
 const MIN_BRUSHED_LENGTH = 16;
 /** A brush that comes this near to the end of a line colours it to the end. */
 const END_SNAP_LENGTH = 10;
@@ -29,12 +29,16 @@ interface BrushTrack {
   end: number;
 }
 
-/** Returns the distance nearest to `point` within `reach` of the track's own, or null if the brush has left the line. */
-function followTrack({ path, distance }: BrushTrack, point: Point, reach: number, radius: number): number | null {
-  const endIndex = Math.ceil(findFractionalIndex(path.distances, distance + reach));
+/** Returns the distance nearest to `point` within `searchRange` of the track's own, or null if the brush has left the line. */
+function followTrack({ path, distance }: BrushTrack, point: Point, searchRange: number, radius: number): number | null {
+  const endIndex = Math.ceil(findFractionalIndex(path.distances, distance + searchRange));
   let nearestIndex = null;
   let nearestDistance = radius;
-  for (let index = Math.floor(findFractionalIndex(path.distances, distance - reach)); index < endIndex; index += 1) {
+  for (
+    let index = Math.floor(findFractionalIndex(path.distances, distance - searchRange));
+    index < endIndex;
+    index += 1
+  ) {
     const { fraction, distanceMeters } = projectOntoSegment(path.points[index], path.points[index + 1], point);
     if (distanceMeters > nearestDistance) continue;
     nearestDistance = distanceMeters;
@@ -109,7 +113,7 @@ export function startRecolour({ strokes, scale }: ToolScene, startPoint: Point, 
 
   return {
     addSample(point) {
-      isTap &&= getDistanceMeters(startPoint, point) * scale <= TAP_SLOP;
+      isTap &&= isWithinTapSlop(startPoint, point, scale);
       track = advanceTrack(point);
       previousPoint = point;
       if (track && !isTap && (track.end - track.start) * scale >= MIN_BRUSHED_LENGTH) {

@@ -1,8 +1,13 @@
 import type { Partner, Point, Program, Stroke } from '../../program/types';
 import type { PlacedEntry } from '../markers';
+import { getDistanceMeters } from '../rink';
 
 /** A touch that stays within this many screen points of its start is a tap. */
 export const TAP_SLOP = 8;
+
+export function isWithinTapSlop(startPoint: Point, point: Point, scale: number): boolean {
+  return getDistanceMeters(startPoint, point) * scale <= TAP_SLOP;
+}
 
 /** The pattern as it is shown when a gesture starts. */
 export interface ToolScene {
