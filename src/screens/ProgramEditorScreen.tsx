@@ -13,6 +13,7 @@ import { MetronomeStatusBar } from '../components/metronome/MetronomeStatusBar';
 import { ReplayProvider } from '../components/timing/ReplayProvider';
 import { useTheme } from '../context/ThemeContext';
 import type { HelpTopic } from '../data/help/helpTopic';
+import { useWindowLayout } from '../hooks/common/useWindowLayout';
 import { useAppDispatch } from '../state/hooks';
 import { invalidatePrograms } from '../state/slices/revisionsSlice';
 
@@ -22,8 +23,11 @@ export function ProgramEditorScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { hasThreePanes } = useWindowLayout();
   const [activePane, setActivePane] = useState<Pane>('Pattern');
   const [helpTopic, setHelpTopic] = useState<HelpTopic | null>(null);
+  // The bottom inset continues the bar that the Pattern and Elements panes end with.
+  const insetColor = activePane === 'Timing' && !hasThreePanes ? colors.background : colors.surface;
 
   // The list under this screen reads again once, on leaving, and not after every edit.
   useFocusEffect(useCallback(() => () => void dispatch(invalidatePrograms()), [dispatch]));
@@ -37,10 +41,10 @@ export function ProgramEditorScreen(): ReactElement {
       <View style={[layoutStyles.fill, { marginLeft: insets.left, marginRight: insets.right }]}>
         <SaveFailureNotice />
         <ReplayProvider>
-          <EditorPanes activePane={activePane} onShowHelp={setHelpTopic} />
+          <EditorPanes activePane={activePane} onOpenPane={setActivePane} onShowHelp={setHelpTopic} />
         </ReplayProvider>
       </View>
-      <View style={{ paddingBottom: insets.bottom, backgroundColor: colors.surface }}>
+      <View style={{ paddingBottom: insets.bottom, backgroundColor: insetColor }}>
         <MetronomeStatusBar />
       </View>
       <HelpSheet topic={helpTopic} onClose={() => setHelpTopic(null)} />

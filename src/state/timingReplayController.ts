@@ -8,6 +8,7 @@ import { cacheClickTrack } from '../services/clickTrackCache';
 import { createObservableState, type ObservableState } from '../services/observableState';
 import type { Services } from '../services/services';
 import { selectProgram } from './editorSelectors';
+import { setSelectedElementId } from './slices/editorSlice';
 import type { AppStore } from './store';
 
 /** Within this distance of the track's end, playing starts again from the beginning. */
@@ -42,6 +43,12 @@ export interface ReplayController {
   getPositionMs(): number;
 }
 
+interface TrackLoad {
+  trackKey: string;
+  uri: string;
+  result: Promise<AudioLoadResult>;
+}
+
 /** Equal keys mean equal audio. */
 function getTrackKey({ musicPath, tempoBpm, signature, bars }: Program, source: AudioSource): string {
   return source === 'music' ? `music ${musicPath}` : `metronome ${tempoBpm} ${signature} ${bars}`;
@@ -54,12 +61,17 @@ export function createReplayController({ audioPlayer, fileStore }: Services, sto
     isRepeating: false,
     isLoading: false,
   });
-  let currentLoad: { trackKey: string; result: Promise<AudioLoadResult> } | null = null;
+  let currentLoad: TrackLoad | null = null;
   let checkedMusicPath: string | null = null;
 
   const getProgram = (): Program => selectProgram(store.getState());
   const ownsPlayer = (): boolean => audioPlayer.getStatus().track?.owner === 'replay';
   const getPositionMs = (): number => (ownsPlayer() ? audioPlayer.getPositionMs() : 0);
+
+  /** An import of music also loads as `replay`, so the owner does not identify the track. */
+  function isCurrentLoad(load: TrackLoad | null): boolean {
+    return load !== null && load === currentLoad && ownsPlayer() && audioPlayer.getStatus().track?.uri === load.uri;
+  }
 
   function getSource(): AudioSource {
     const { unavailablePath, preferredSource } = state.get();
@@ -77,7 +89,7 @@ export function createReplayController({ audioPlayer, fileStore }: Services, sto
     if (ownsPlayer()) audioPlayer.seek(0).catch(() => undefined);
   }
 
-  function followProgram(): void {
+  function syncWithProgram(): void {
     const { musicPath } = getProgram();
     if (musicPath !== null && musicPath !== checkedMusicPath && !fileStore.hasMedia(musicPath)) {
       state.update({ unavailablePath: musicPath });
@@ -86,31 +98,29 @@ export function createReplayController({ audioPlayer, fileStore }: Services, sto
     if (currentLoad !== null && currentLoad.trackKey !== getTrackKey(getProgram(), getSource())) stop();
   }
 
-  async function loadTrack(source: AudioSource): Promise<AudioLoadResult> {
-    const { name, musicPath, tempoBpm, signature, bars } = getProgram();
-    const track = { owner: 'replay', title: name, isLooping: state.get().isRepeating } as const;
-    if (source === 'metronome') {
-      const uri = cacheClickTrack(fileStore, { tempoBpm, signature, barCount: COUNT_IN_BAR_COUNT + bars });
-      return audioPlayer.load({ ...track, uri });
-    }
-    return musicPath === null ? 'unavailable' : audioPlayer.load({ ...track, uri: fileStore.getMediaUri(musicPath) });
+  /** Returns null if `source` is music and the program has none. Throws if the click track cannot be written. */
+  function prepareTrackUri(source: AudioSource): string | null {
+    const { musicPath, tempoBpm, signature, bars } = getProgram();
+    if (source === 'music') return musicPath === null ? null : fileStore.getMediaUri(musicPath);
+    return cacheClickTrack(fileStore, { tempoBpm, signature, barCount: COUNT_IN_BAR_COUNT + bars });
+  }
+
+  function startLoad(source: AudioSource): TrackLoad | null {
+    const uri = prepareTrackUri(source);
+    if (uri === null) return null;
+    const { isRepeating } = state.get();
+    const result = audioPlayer.load({ owner: 'replay', uri, title: getProgram().name, isLooping: isRepeating });
+    state.update({ isLoading: true });
+    return { trackKey: getTrackKey(getProgram(), source), uri, result };
   }
 
   /** Resolves to the timeline of the loaded track, or to null if the load was interrupted or there is nothing to play. */
   async function prepareTrack(): Promise<Timeline | null> {
     const source = getSource();
-    if (currentLoad === null || !ownsPlayer()) {
-      currentLoad = { trackKey: getTrackKey(getProgram(), source), result: loadTrack(source) };
-      state.update({ isLoading: true });
-    }
+    if (!isCurrentLoad(currentLoad)) currentLoad = startLoad(source);
     const load = currentLoad;
-    const result = await load.result
-      .catch((error: unknown) => {
-        // Forgetting the failed load lets the next command try again.
-        currentLoad = null;
-        throw error;
-      })
-      .finally(() => state.update({ isLoading: false }));
+    if (load === null) return null;
+    const result = await load.result.finally(() => state.update({ isLoading: false }));
     if (load !== currentLoad || result === 'superseded') return null;
 
     const program = getProgram();
@@ -128,7 +138,10 @@ export function createReplayController({ audioPlayer, fileStore }: Services, sto
     const load = currentLoad;
     const startMs = getStartMs(timeline);
     if (startMs !== null) await audioPlayer.seek(startMs);
-    if (load === currentLoad && ownsPlayer()) audioPlayer.play();
+    if (!isCurrentLoad(load)) return;
+    audioPlayer.play();
+    // A selected marker is highlighted too, and would read as the replay's position.
+    store.dispatch(setSelectedElementId(null));
   }
 
   return {
@@ -138,8 +151,8 @@ export function createReplayController({ audioPlayer, fileStore }: Services, sto
     getPositionMs,
     connect() {
       stop();
-      followProgram();
-      const unsubscribe = store.subscribe(followProgram);
+      syncWithProgram();
+      const unsubscribe = store.subscribe(syncWithProgram);
       return () => {
         unsubscribe();
         stop();
@@ -163,7 +176,7 @@ export function createReplayController({ audioPlayer, fileStore }: Services, sto
     },
     setPreferredSource(preferredSource) {
       state.update({ preferredSource });
-      followProgram();
+      syncWithProgram();
     },
   };
 }

@@ -1,35 +1,40 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { ReplayProvider } from '../../src/components/timing/ReplayProvider';
 import { TimingPane } from '../../src/components/timing/TimingPane';
 import { ServicesContext } from '../../src/context/ServicesContext';
 import { insertProgram } from '../../src/services/database/repositories/programRepository';
-import { openProgram } from '../../src/state/editorThunks';
+import { editProgram, openProgram } from '../../src/state/editorThunks';
 import { buildElement, buildProgram, buildStroke } from '../builders/programBuilders';
 import { createTestStore } from '../harness/createTestStore';
-import { press } from '../harness/renderApp';
+import { PHONE_WINDOW, press, setWindowSize } from '../harness/renderApp';
 
 const FRAME_MS = 16;
+const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
 
-test('the highlight moves on every frame of a replay without a React render', async () => {
+async function renderTimingPane() {
   const { services, database, store } = await createTestStore();
   // At 60 BPM, bar 1 runs from 4 s to 8 s of the click track, and the row and bar number stay the same throughout.
   const elements = [buildElement({ startBeat: 0, lengthBeats: 4 })];
   const program = buildProgram({ timingMode: 'beat', tempoBpm: 60, strokes: [buildStroke()], elements });
   insertProgram(database, program);
   store.dispatch(openProgram(program.id));
+  setWindowSize(PHONE_WINDOW);
   const onRender = jest.fn();
   render(
     <ServicesContext value={services}>
       <Provider store={store}>
-        <Profiler id="replay" onRender={onRender}>
-          <ReplayProvider>
-            <TimingPane showsRink />
-          </ReplayProvider>
-        </Profiler>
+        <SafeAreaInsetsContext value={NO_INSETS}>
+          <Profiler id="replay" onRender={onRender}>
+            <ReplayProvider>
+              <TimingPane onOpenPattern={jest.fn()} onOpenElements={jest.fn()} />
+            </ReplayProvider>
+          </Profiler>
+        </SafeAreaInsetsContext>
       </Provider>
     </ServicesContext>,
   );
@@ -47,13 +52,47 @@ test('the highlight moves on every frame of a replay without a React render', as
     return positions;
   }
 
-  await press('Play');
-  await act(() => services.audioPlayer.seek(4000));
-  await playFrames(30);
+  async function playIntoFirstBar(): Promise<void> {
+    await press('Play');
+    await act(() => services.audioPlayer.seek(4000));
+    await playFrames(30);
+  }
+
+  function addStroke(): void {
+    act(() => store.dispatch(editProgram((current) => ({ ...current, strokes: [...current.strokes, buildStroke()] }))));
+  }
+
+  return { onRender, playFrames, playIntoFirstBar, addStroke };
+}
+
+test('the highlight moves on every frame of a replay without a React render', async () => {
+  const { onRender, playFrames, playIntoFirstBar } = await renderTimingPane();
+  await playIntoFirstBar();
   onRender.mockClear();
 
   const positions = await playFrames(120);
 
   expect(new Set(positions).size).toBeGreaterThan(100);
   expect(onRender).not.toHaveBeenCalled();
+});
+
+test('an edit of the strokes during a pause computes no route', async () => {
+  const { playIntoFirstBar, addStroke } = await renderTimingPane();
+  await playIntoFirstBar();
+  await press('Pause');
+
+  addStroke();
+
+  expect(screen.queryByTestId('replay-highlight-man')).toBeNull();
+});
+
+test('the highlight returns when the replay resumes after an edit of the strokes', async () => {
+  const { playIntoFirstBar, addStroke } = await renderTimingPane();
+  await playIntoFirstBar();
+  await press('Pause');
+  addStroke();
+
+  await press('Play');
+
+  expect(screen.getByTestId('replay-highlight-man')).toBeOnTheScreen();
 });

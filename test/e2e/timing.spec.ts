@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { typeCodes } from '../browser/elements';
 import { chooseMusic, generateMusic } from '../browser/music';
 import { createProgram, expect, openPane, openPreview, reloadPreview, tap, test } from '../browser/preview';
+import { getCenter } from '../browser/rink';
 import { createTouchscreen } from '../browser/touch';
 
 /** Holds the playing audio at `seconds`, so that no assertion depends on the machine's speed. */
@@ -11,22 +13,16 @@ async function holdAudioAt(page: Page, seconds: number): Promise<void> {
   await audio.evaluate((element, currentTime) => Object.assign(element, { playbackRate: 0, currentTime }), seconds);
 }
 
-async function getCenter(page: Page, name: string, role: 'button' | 'slider'): Promise<{ x: number; y: number }> {
-  const { x, y, width, height } = (await page.getByRole(role, { name, exact: true }).boundingBox())!;
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
 test('a program is marked to a generated audio file and replayed after a reload', async ({ page }) => {
   await openPreview(page);
   await createProgram(page, { name: 'Short' });
   await openPane(page, 'Elements');
-  await page.getByRole('textbox', { name: 'Type codes' }).fill('2A, 3T');
-  await page.keyboard.press('Enter');
+  await typeCodes(page, '2A, 3T');
   await openPane(page, 'Timing');
   await chooseMusic(page, 'Song.wav', generateMusic(20));
 
   await page.getByText('0:00 / 0:20').waitFor();
-  await tap(page, 'Play');
+  await tap(page, 'Play to mark 2A');
   await holdAudioAt(page, 1.5);
   await tap(page, 'Mark 2A');
   await holdAudioAt(page, 4.2);
@@ -62,7 +58,7 @@ test.describe('with the sample short program', () => {
   });
 
   test('touching the middle of the seek bar moves the audio to the middle of the music', async ({ page }) => {
-    const center = await getCenter(page, 'Replay position', 'slider');
+    const center = await getCenter(page.getByRole('slider', { name: 'Replay position' }));
 
     await (await createTouchscreen(page)).drag([{ ...center, x: center.x - 60 }, center]);
 
@@ -76,7 +72,7 @@ test.describe('with the sample short program', () => {
     await tap(page, 'Play');
     await holdAudioAt(page, 70);
 
-    await touchscreen.press(await getCenter(page, 'Mark 3F', 'button'));
+    await touchscreen.press(await getCenter(page.getByRole('button', { name: 'Mark 3F', exact: true })));
     await page.getByRole('button', { name: 'Mark StSq3' }).waitFor();
     await holdAudioAt(page, 75);
     await touchscreen.release();

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Program } from '../../src/domain/program/types';
 import { readProgram } from '../../src/services/database/repositories/programRepository';
+import type { Services } from '../../src/services/services';
 import { buildElement, buildProgram, buildStroke } from '../builders/programBuilders';
 import { LANDSCAPE_TABLET_WINDOW, press, renderEditor, setWindowSize, typeText } from '../harness/renderApp';
 
@@ -17,6 +18,25 @@ async function renderTiming(overrides: Partial<Program>, { hasMusicFile = true }
   });
   return { services, readStoredProgram: () => readProgram(database, program.id) };
 }
+
+async function playAndPauseAt({ audioPlayer }: Services, positionMs: number): Promise<void> {
+  await press('Play');
+  await press('Pause');
+  await act(() => audioPlayer.seek(positionMs));
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+test.each([
+  ['Add elements', 'Elements', {}],
+  ['Draw the pattern', 'Pattern', { elements: [buildElement()] }],
+  ['Place markers', 'Pattern', { elements: [buildElement()], strokes: [buildStroke()] }],
+])('"%s" opens the %s pane', async (label, pane, overrides) => {
+  await renderTiming(overrides);
+
+  await press(label);
+
+  expect(screen.getByRole('tab', { name: pane })).toBeSelected();
+});
 
 describe('a time-based program', () => {
   const buildJumps = (startMs: number | null = null): Partial<Program> => ({
@@ -44,6 +64,24 @@ describe('a time-based program', () => {
     await press('Mark 2A');
 
     expect(readStoredProgram().elements[0].startMs).toBe(5000);
+  });
+
+  test('the Mark button starts the music that has not played yet, and marks nothing', async () => {
+    const { services, readStoredProgram } = await renderTiming(buildJumps());
+
+    await press('Play to mark 2A');
+
+    expect(services.audioPlayer.getStatus().isPlaying).toBe(true);
+    expect(readStoredProgram().elements[0].startMs).toBeNull();
+  });
+
+  test('Mark stamps the position of a pause', async () => {
+    const { services, readStoredProgram } = await renderTiming(buildJumps());
+    await playAndPauseAt(services, 9000);
+
+    await press('Mark 2A');
+
+    expect(readStoredProgram().elements[0].startMs).toBe(9000);
   });
 
   test('a mark moves by 0.1 s', async () => {
@@ -133,6 +171,36 @@ describe('a beat-based program', () => {
     expect(screen.getByLabelText('Bars')).toHaveDisplayValue('900');
   });
 
+  test('a stepper continues from the number that is being typed', async () => {
+    const { readStoredProgram } = await renderTiming(buildDance());
+    await press(/^Timing settings/);
+    typeText('Bars', '7');
+
+    await press('Increase Bars');
+
+    expect(readStoredProgram().bars).toBe(8);
+  });
+
+  test('one partner’s finished steps are not reported as everything', async () => {
+    const elements = [
+      buildElement({ codeId: 'LFO', partner: 'man', startBeat: 0, lengthBeats: 4 }),
+      buildElement({ codeId: 'RFO', partner: 'lady' }),
+    ];
+    await renderTiming({ discipline: 'couples_dance', timingMode: 'beat', elements });
+
+    await press('Man', 'radio');
+
+    expect(screen.getByText('The man’s part is timed')).toBeVisible();
+  });
+
+  test('a small window reports missing music in the transport', async () => {
+    await renderTiming({ ...buildDance(), ...MUSIC }, { hasMusicFile: false });
+
+    setWindowSize({ width: 320, height: 568 });
+
+    expect(screen.getByRole('button', { name: 'Timing settings, Music unavailable, using metronome' })).toBeVisible();
+  });
+
   test('beat 1 is marked against the music', async () => {
     const { services, readStoredProgram } = await renderTiming({ ...buildDance(), ...MUSIC });
     await press(/^Timing settings/);
@@ -176,5 +244,34 @@ describe('a replay', () => {
     await act(() => jest.advanceTimersByTimeAsync(1000));
 
     expect(services.audioPlayer.getStatus().isPlaying).toBe(false);
+  });
+});
+
+describe('a paused replay on a sideways tablet', () => {
+  const getHighlightedRowLabels = (): string[] =>
+    screen
+      .getAllByRole('button', { name: /^(\d|Timing of)/, selected: true })
+      .map(({ props }) => props.accessibilityLabel);
+
+  async function renderPausedReplay(): Promise<void> {
+    const elements = [buildElement({ codeId: '2A', startMs: 1000 }), buildElement({ codeId: '3T', startMs: 5000 })];
+    const { services } = await renderTiming({ ...MUSIC, elements });
+    setWindowSize(LANDSCAPE_TABLET_WINDOW);
+    await playAndPauseAt(services, 6000);
+  }
+
+  test('highlights its entry in the Elements and Timing panes', async () => {
+    await renderPausedReplay();
+
+    expect(getHighlightedRowLabels()).toEqual([expect.stringContaining('3T'), 'Timing of 2, 3T, 0:05.0']);
+  });
+
+  test('yields the highlight of the Elements pane to a newly added element', async () => {
+    await renderPausedReplay();
+
+    typeText('Type codes', '3Lz');
+    fireEvent(screen.getByLabelText('Type codes'), 'submitEditing');
+
+    expect(getHighlightedRowLabels()).toEqual([expect.stringContaining('3Lz'), 'Timing of 2, 3T, 0:05.0']);
   });
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { typeCodes } from '../browser/elements';
 import { chooseMusic, generateMusic } from '../browser/music';
 import { captureScreen, createProgram, openPane, openPreview, tap, test } from '../browser/preview';
 
@@ -114,8 +115,7 @@ test('timing of a new program', async ({ page }) => {
 
   await chooseMusic(page, 'Clair de lune (cut).wav', generateMusic(30));
   await openPane(page, 'Elements');
-  await page.getByRole('textbox', { name: 'Type codes' }).fill('2A, 3T, LSp3');
-  await page.keyboard.press('Enter');
+  await typeCodes(page, '2A, 3T, LSp3');
   await openPane(page, 'Timing');
   await page.getByText('could not be played').waitFor({ state: 'hidden' });
   await captureScreen(page, 'timing-no-marks');

@@ -1,6 +1,7 @@
 import type { Program } from '../../src/domain/program/types';
 import { insertProgram } from '../../src/services/database/repositories/programRepository';
 import { editProgram, openProgram } from '../../src/state/editorThunks';
+import { setSelectedElementId } from '../../src/state/slices/editorSlice';
 import { createReplayController } from '../../src/state/timingReplayController';
 import { buildElement, buildProgram } from '../builders/programBuilders';
 import { createTestStore } from '../harness/createTestStore';
@@ -74,6 +75,15 @@ test('playing after the track has ended starts again', async () => {
   expect(player.positionMs).toBe(0);
 });
 
+test('playing clears the selection', async () => {
+  const { controller, store } = await connectController({ ...MUSIC, elements: [buildElement({ id: 'axel' })] });
+  store.dispatch(setSelectedElementId('axel'));
+
+  await controller.play();
+
+  expect(store.getState().editor.selectedElementId).toBeNull();
+});
+
 test('resuming keeps the position', async () => {
   const { controller, player } = await connectController(MUSIC);
   await controller.seek(0.25);
@@ -120,6 +130,16 @@ test('playing after the metronome took the player loads the music again', async 
   const { controller, player } = await connectController(MUSIC);
   await controller.play();
   await player.load(METRONOME_TRACK);
+
+  await controller.play();
+
+  expect(player.getStatus().track?.uri).toBe(MUSIC_URI);
+});
+
+test('playing after an import loaded another file loads the program’s music again', async () => {
+  const { controller, player } = await connectController(MUSIC);
+  await controller.play();
+  await player.load({ owner: 'replay', uri: 'file:///documents/media/imported', title: '', isLooping: false });
 
   await controller.play();
 

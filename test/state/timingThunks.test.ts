@@ -11,7 +11,7 @@ async function openEmptyProgram() {
   insertProgram(database, program);
   store.dispatch(openProgram(program.id));
   const file = services.fileStore.createPickedFile('Song.m4a', 'audio');
-  return { services, store, file, readStoredProgram: () => readProgram(database, program.id) };
+  return { services, database, store, file, readStoredProgram: () => readProgram(database, program.id) };
 }
 
 test('importMusic stores the relative path, name and duration', async () => {
@@ -34,4 +34,23 @@ test('importMusic refuses an undecodable file and keeps no copy', async () => {
 
   await expect(store.dispatch(importMusic(file))).rejects.toThrow('could not be played');
   expect(services.fileStore.listMediaPaths()).toEqual([]);
+});
+
+test('importMusic names the cause when other audio interrupts it', async () => {
+  const { services, store, file } = await openEmptyProgram();
+  jest.spyOn(services.audioPlayer, 'load').mockResolvedValueOnce('superseded');
+
+  await expect(store.dispatch(importMusic(file))).rejects.toThrow('something else started playing');
+});
+
+test('importMusic leaves the player to a program that was opened during the copy', async () => {
+  const { services, database, store, file } = await openEmptyProgram();
+  const otherProgram = buildProgram({ id: 'other' });
+  insertProgram(database, otherProgram);
+
+  const importResult = store.dispatch(importMusic(file));
+  store.dispatch(openProgram(otherProgram.id));
+
+  await expect(importResult).rejects.toThrow('another program was opened');
+  expect(services.audioPlayer.calls).toEqual([]);
 });

@@ -36,24 +36,26 @@ function ReplayedElementsPane(): ReactElement {
   return <ElementsPane highlightedEntryId={useReplayEntryId()} />;
 }
 
-function PaneContent({ pane, hasThreePanes }: { pane: Pane; hasThreePanes: boolean }): ReactElement {
+function PaneContent({ pane, onOpenPane }: { pane: Pane; onOpenPane(pane: Pane): void }): ReactElement {
+  const { hasThreePanes } = useWindowLayout();
   switch (pane) {
     case 'Pattern':
       return <PatternPane renderOverlay={hasThreePanes ? renderReplayHighlights : undefined} />;
     case 'Elements':
       return <ReplayedElementsPane />;
     case 'Timing':
-      return <TimingPane showsRink={!hasThreePanes} />;
+      return <TimingPane onOpenPattern={() => onOpenPane('Pattern')} onOpenElements={() => onOpenPane('Elements')} />;
   }
 }
 
 interface EditorPanesProps {
   activePane: Pane;
+  onOpenPane(pane: Pane): void;
   onShowHelp(topic: HelpTopic): void;
 }
 
 /** The active pane, or all three on a sideways tablet. The active pane stays mounted through a rotation. */
-export function EditorPanes({ activePane, onShowHelp }: EditorPanesProps): ReactElement {
+export function EditorPanes({ activePane, onOpenPane, onShowHelp }: EditorPanesProps): ReactElement {
   const { colors } = useTheme();
   const { hasThreePanes } = useWindowLayout();
 
@@ -77,7 +79,7 @@ export function EditorPanes({ activePane, onShowHelp }: EditorPanesProps): React
               />
             </View>
           )}
-          <PaneContent pane={pane} hasThreePanes={hasThreePanes} />
+          <PaneContent pane={pane} onOpenPane={onOpenPane} />
         </View>
       ))}
     </View>

@@ -2,11 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BEATS_PER_BAR } from '../../domain/metronome/tempo';
-import { clampValue } from '../../domain/pattern/geometry';
 import type { ProgramElement } from '../../domain/program/types';
-import { getStartBeat, inferStartBeat, setLengthBeats, setStartBeat } from '../../domain/timing/beats';
+import {
+  getStartBeat,
+  inferStartBeat,
+  offsetLengthBeats,
+  offsetStartBeat,
+  setLengthBeats,
+  setStartBeat,
+} from '../../domain/timing/beats';
 import { type BarPosition, getBarPosition } from '../../domain/timing/formatTiming';
-import { BEAT_STEP, MAX_LENGTH_BEATS } from '../../domain/timing/limits';
+import { BEAT_STEP } from '../../domain/timing/limits';
 import { parseBars, parseBeatInBar, parseLengthBeats } from '../../domain/timing/parseTiming';
 import { useEditProgram } from '../../hooks/programs/useEditProgram';
 import { selectProgram } from '../../state/editorSelectors';
@@ -29,14 +35,12 @@ export function EntryBeatFields({ step }: { step: ProgramElement }): ReactElemen
     });
   }
 
-  /** An entry without a start takes the first free beat. */
-  function moveStart(offsetBeats: number): void {
-    if (startBeat === null) changePosition({});
-    else editProgram((program) => setStartBeat(program, id, Math.max(0, startBeat + offsetBeats)));
+  function submitLength(nextLengthBeats: number): void {
+    editProgram((program) => setLengthBeats(program, id, nextLengthBeats));
   }
 
-  function changeLength(nextLengthBeats: number): void {
-    editProgram((program) => setLengthBeats(program, id, clampValue(nextLengthBeats, BEAT_STEP, MAX_LENGTH_BEATS)));
+  function moveStart(offsetBeats: number): void {
+    editProgram((program) => offsetStartBeat(program, id, offsetBeats));
   }
 
   return (
@@ -63,8 +67,8 @@ export function EntryBeatFields({ step }: { step: ProgramElement }): ReactElemen
         hint="The later steps move to fit."
         value={lengthBeats}
         allowsHalves
-        onSubmit={(text) => changeLength(parseLengthBeats(text))}
-        onStep={(direction) => changeLength(lengthBeats === null ? 1 : lengthBeats + direction * BEAT_STEP)}
+        onSubmit={(text) => submitLength(parseLengthBeats(text))}
+        onStep={(direction) => editProgram((program) => offsetLengthBeats(program, id, direction * BEAT_STEP))}
       />
     </>
   );

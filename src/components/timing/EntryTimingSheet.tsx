@@ -47,7 +47,7 @@ function EntryTiming({
   const [step] = entry.members;
   const isTimed = hasTiming(step);
 
-  const closeAnd = (action: () => void) => (): void => {
+  const createClosingHandler = (action: () => void) => (): void => {
     onClose();
     action();
   };
@@ -71,7 +71,7 @@ function EntryTiming({
             variant="destructive"
             icon="close-circle-outline"
             label="Clear"
-            onPress={closeAnd(() => editProgram((program) => clearTiming(program, entry.id)))}
+            onPress={createClosingHandler(() => editProgram((program) => clearTiming(program, entry.id)))}
             style={styles.button}
           />
         )}
@@ -81,7 +81,7 @@ function EntryTiming({
             icon="flag-outline"
             label={isTimed ? 'Mark again' : 'Mark this next'}
             disabled={!canPlay}
-            onPress={closeAnd(() => onMark(entry))}
+            onPress={createClosingHandler(() => onMark(entry))}
             style={styles.button}
           />
         )}
@@ -90,7 +90,7 @@ function EntryTiming({
             icon="play"
             label="Play from here"
             disabled={!canPlay}
-            onPress={closeAnd(() => onPlay(entry.id))}
+            onPress={createClosingHandler(() => onPlay(entry.id))}
             style={styles.button}
           />
         )}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useReplay } from '../../context/ReplayContext';
 import { useServices } from '../../context/ServicesContext';
+import { useReplayCommand } from '../../hooks/timing/useReplayCommand';
 import { useTouchDownHandlers } from '../../hooks/tools/useTouchDownHandlers';
 import { layoutStyles } from '../common/layoutStyles';
 import { HeroButton } from './HeroButton';
@@ -15,9 +16,10 @@ interface MarkButtonProps {
   children?: ReactNode;
 }
 
-/** Reports the player's position at touch-down. */
+/** Reports the player's position at touch-down. While the replay rests at its start, it plays the music instead. */
 export function MarkButton({ targetName, isCompact, onMark, children }: MarkButtonProps): ReactElement {
-  const { controller } = useReplay();
+  const { controller, isPlaying, isActive, isLoading } = useReplay();
+  const runCommand = useReplayCommand();
   const { haptics } = useServices();
 
   const touchDownHandlers = useTouchDownHandlers(() => {
@@ -25,17 +27,22 @@ export function MarkButton({ targetName, isCompact, onMark, children }: MarkButt
     haptics.tick();
     onMark(positionMs);
   });
+  const buttonProps = { detail: targetName, isCompact, style: layoutStyles.fill };
 
   return (
     <View style={layoutStyles.row}>
-      <HeroButton
-        icon="flag"
-        label="Mark"
-        detail={targetName}
-        isCompact={isCompact}
-        {...touchDownHandlers}
-        style={layoutStyles.fill}
-      />
+      {isPlaying || isActive ? (
+        <HeroButton key="mark" icon="flag" label="Mark" {...buttonProps} {...touchDownHandlers} />
+      ) : (
+        <HeroButton
+          key="play"
+          icon="play"
+          label="Play to mark"
+          {...buttonProps}
+          isBusy={isLoading}
+          onPress={() => runCommand(({ play }) => play())}
+        />
+      )}
       {children}
     </View>
   );

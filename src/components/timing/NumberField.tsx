@@ -12,6 +12,7 @@ interface NumberFieldProps {
   allowsHalves?: boolean;
   /** Receives typed text when editing ends. The message of a `RefusalError` that it throws shows under the field. */
   onSubmit(text: string): void;
+  /** May follow `onSubmit` before the next render, so it must step the stored value and not `value`. */
   onStep(direction: 1 | -1): void;
   style?: StyleProp<ViewStyle>;
 }
@@ -33,6 +34,8 @@ export function NumberField(props: NumberFieldProps): ReactElement {
   }
 
   function stepValue(direction: 1 | -1): void {
+    // On a phone, pressing a stepper does not blur the field.
+    submitDraft();
     setDraft(null);
     onStep(direction);
   }

@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useMemo, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -10,16 +10,11 @@ import { listVisibleStrokes } from '../../domain/pattern/skatingPath';
 import { useReplayRoutes } from '../../hooks/timing/useReplayRoutes';
 import { selectPartnerView, selectStrokes, selectVisibleEntries } from '../../state/editorSelectors';
 import { useAppSelector } from '../../state/hooks';
-import { selectPatternHint } from '../../state/timingSelectors';
-import { spacing } from '../../theme/tokens';
-import { Card } from '../common/Card';
-import { Text } from '../common/Text';
 import { getFigureProjection, RinkFigure } from '../pattern/RinkFigure';
 import { SkaterHighlight } from './SkaterHighlight';
 import { SkaterTrail } from './SkaterTrail';
 
-/** The rink's width divided by a marker's radius. */
-const MARKER_RATIO = 90;
+const WIDTH_TO_MARKER_RADIUS_RATIO = 90;
 
 const Pattern = memo(function Pattern({ width, isFaded }: { width: number; isFaded: boolean }) {
   const strokes = useAppSelector(selectStrokes);
@@ -45,7 +40,7 @@ const Markers = memo(function Markers({ width }: { width: number }) {
               testID={`replay-marker-${entry.number}`}
               cx={x}
               cy={y}
-              r={width / MARKER_RATIO}
+              r={width / WIDTH_TO_MARKER_RADIUS_RATIO}
               fill={colors.text}
             />
           );
@@ -75,34 +70,21 @@ function FittedRink({ width }: { width: number }): ReactElement {
   );
 }
 
-/** The largest rink that fits the size that `style` gives it, with the replay drawn over its pattern. */
-export function ReplayRink({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
-  const hint = useAppSelector(selectPatternHint);
+/** The largest rink that fits its parent, with the replay drawn over its pattern. */
+export function ReplayRink(): ReactElement {
   const [width, setWidth] = useState(0);
 
   return (
     <View
       testID="replay-rink"
-      style={style}
+      style={[StyleSheet.absoluteFill, styles.centered]}
       onLayout={({ nativeEvent: { layout } }) => setWidth(Math.min(layout.width, 2 * layout.height))}
     >
-      <View style={[StyleSheet.absoluteFill, styles.centered]}>{width > 0 && <FittedRink width={width} />}</View>
-      {hint && (
-        <View style={[StyleSheet.absoluteFill, styles.centered]}>
-          <Card style={[styles.hint, { maxWidth: 0.8 * width }]}>
-            <Text variant="control">{hint.title}</Text>
-            <Text variant="secondary" style={styles.message}>
-              {hint.message}
-            </Text>
-          </Card>
-        </View>
-      )}
+      {width > 0 && <FittedRink width={width} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
-  hint: { alignItems: 'center', paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  message: { textAlign: 'center' },
 });

@@ -32,6 +32,17 @@ export function RhythmSettings(): ReactElement {
     editProgram((program) => ({ ...program, ...changes }));
   }
 
+  function stepTempo(direction: 1 | -1): void {
+    editProgram((program) => ({ ...program, tempoBpm: clampTempo(program.tempoBpm + direction) }));
+  }
+
+  function stepBars(direction: 1 | -1): void {
+    editProgram((program) => ({
+      ...program,
+      bars: clampValue(program.bars + direction, MIN_BAR_COUNT, MAX_BAR_COUNT),
+    }));
+  }
+
   function submitTempo(text: string): void {
     const tempo = parseTempo(text);
     changeRhythm({ tempoBpm: tempo.tempoBpm });
@@ -45,14 +56,14 @@ export function RhythmSettings(): ReactElement {
           label="Tempo (BPM)"
           value={tempoBpm}
           onSubmit={submitTempo}
-          onStep={(direction) => changeRhythm({ tempoBpm: clampTempo(tempoBpm + direction) })}
+          onStep={stepTempo}
           style={layoutStyles.fill}
         />
         <NumberField
           label="Bars"
           value={bars}
           onSubmit={(text) => changeRhythm({ bars: parseBars(text) })}
-          onStep={(direction) => changeRhythm({ bars: clampValue(bars + direction, MIN_BAR_COUNT, MAX_BAR_COUNT) })}
+          onStep={stepBars}
           style={layoutStyles.fill}
         />
       </View>

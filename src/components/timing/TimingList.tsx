@@ -41,6 +41,8 @@ export function TimingList(props: TimingListProps): ReactElement {
   const [listHeight, setListHeight] = useState(0);
 
   const scrollToEntry = useEffectEvent((entryId: string | undefined) => {
+    // Centring a row needs the list's height.
+    if (listHeight === 0) return;
     const index = entries.findIndex(({ id }) => id === entryId);
     const animated = !isMotionReduced;
     // The first row brings the header back into view with it.

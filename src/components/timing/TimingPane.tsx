@@ -1,22 +1,23 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useReplay } from '../../context/ReplayContext';
-import { clampValue, type Size } from '../../domain/pattern/geometry';
 import type { ProgramEntry } from '../../domain/program/entries';
 import { useWindowLayout } from '../../hooks/common/useWindowLayout';
 import { useMusicPicker } from '../../hooks/timing/useMusicPicker';
 import { useReplayCommand } from '../../hooks/timing/useReplayCommand';
+import { useTimingLayout } from '../../hooks/timing/useTimingLayout';
 import { useTimingTarget } from '../../hooks/timing/useTimingTarget';
 import { useAppDispatch } from '../../state/hooks';
 import { setSelectedElementId } from '../../state/slices/editorSlice';
-import { MAX_CONTENT_WIDTH, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { Banner } from '../common/Banner';
 import { layoutStyles } from '../common/layoutStyles';
 import { PermissionDialog } from '../common/PermissionDialog';
 import { EntryTimingSheet } from './EntryTimingSheet';
 import { MusicPromptCard } from './MusicPromptCard';
 import { NoElementsNotice } from './NoElementsNotice';
+import { PatternHintCard } from './PatternHintCard';
 import { ReplayRink } from './ReplayRink';
 import { TimingAction } from './TimingAction';
 import { TimingList } from './TimingList';
@@ -26,28 +27,23 @@ import { TransportCard } from './TransportCard';
 
 /** How much music plays before the old mark when it is redone. */
 const REDO_LEAD_IN_MS = 3000;
-const MIN_REGULAR_WINDOW_HEIGHT = 740;
-const CONTROLS_HEIGHT = 300;
-const MIN_RINK_HEIGHT = 96;
 
-/** The rink takes a third of the height that the header and the controls leave, or less if the width limits it. */
-function getRinkHeight({ width, height }: Size): number {
-  const maxHeight = Math.min(width, MAX_CONTENT_WIDTH) / 2 - spacing.lg;
-  return clampValue((height - CONTROLS_HEIGHT) / 3, MIN_RINK_HEIGHT, maxHeight);
+interface TimingPaneProps {
+  onOpenPattern(): void;
+  onOpenElements(): void;
 }
 
-/** `showsRink` is false where the Pattern pane is on screen and shows the replay itself. */
-export function TimingPane({ showsRink }: { showsRink: boolean }): ReactElement {
+/** With three panes it has no rink, because the Pattern pane shows the replay. */
+export function TimingPane({ onOpenPattern, onOpenElements }: TimingPaneProps): ReactElement {
   const dispatch = useAppDispatch();
-  const windowSize = useWindowDimensions();
-  const { isShort } = useWindowLayout();
+  const { isShort, hasThreePanes } = useWindowLayout();
+  const { isCompact, rinkHeight } = useTimingLayout();
   const { controller, source, musicStatus } = useReplay();
   const runCommand = useReplayCommand();
   const musicPicker = useMusicPicker();
   const { target, requestMark } = useTimingTarget();
   const [openEntryId, setOpenEntryId] = useState<string | null>(null);
   const [areSettingsVisible, setAreSettingsVisible] = useState(false);
-  const isCompact = windowSize.height < MIN_REGULAR_WINDOW_HEIGHT;
   const canPlay = target.kind !== 'music';
   const gapStyle = isCompact ? styles.compactGap : styles.gap;
 
@@ -82,12 +78,17 @@ export function TimingPane({ showsRink }: { showsRink: boolean }): ReactElement 
         layoutStyles.fill,
         isShort ? styles.columns : layoutStyles.column,
         isCompact ? styles.compactPane : styles.pane,
-        !showsRink && styles.titledPane,
+        hasThreePanes && styles.titledPane,
         gapStyle,
       ]}
     >
       <View style={[isShort && layoutStyles.fill, gapStyle]}>
-        {showsRink && <ReplayRink style={isShort ? layoutStyles.fill : { height: getRinkHeight(windowSize) }} />}
+        {!hasThreePanes && (
+          <View style={isShort ? layoutStyles.fill : { height: rinkHeight }}>
+            <ReplayRink />
+            <PatternHintCard onOpenPattern={onOpenPattern} />
+          </View>
+        )}
         {canPlay ? (
           <TransportCard
             isCompact={isCompact}
@@ -97,7 +98,7 @@ export function TimingPane({ showsRink }: { showsRink: boolean }): ReactElement 
         ) : (
           <MusicPromptCard onOpenSettings={() => setAreSettingsVisible(true)} />
         )}
-        {canPlay && musicStatus === 'unavailable' && (
+        {canPlay && !isCompact && musicStatus === 'unavailable' && (
           <Banner
             tone="warning"
             icon="warning"
@@ -111,9 +112,11 @@ export function TimingPane({ showsRink }: { showsRink: boolean }): ReactElement 
         <View style={layoutStyles.fill}>
           <TimingList
             nextEntryId={target.entry?.id}
-            header={<TimingListHeader showsPatternHint={!showsRink} isCompact={isCompact} />}
+            header={<TimingListHeader showsPatternHint={hasThreePanes} isCompact={isCompact} />}
             isCompact={isCompact}
-            emptyState={<NoElementsNotice isCompact={isCompact} />}
+            emptyState={
+              <NoElementsNotice isCompact={isCompact} onOpenElements={hasThreePanes ? undefined : onOpenElements} />
+            }
             onPressEntry={openEntry}
           />
         </View>

@@ -17,9 +17,10 @@ import { Touchable } from '../common/Touchable';
 import { SeekBar } from './SeekBar';
 
 const PLAY_BUTTON_SIZE = 54;
+const FALLBACK_NOTICE = 'Music unavailable, using metronome';
 
 interface TransportCardProps {
-  /** Puts the buttons beside the seek bar. */
+  /** Puts the buttons beside the seek bar, and the notice of missing music in the title row. */
   isCompact: boolean;
   /** True while music is being imported, which needs the player. */
   isBusy: boolean;
@@ -27,14 +28,14 @@ interface TransportCardProps {
 }
 
 export function TransportCard({ isCompact, isBusy, onOpenSettings }: TransportCardProps): ReactElement {
-  const { controller, source, isPlaying, isActive, isRepeating, isLoading } = useReplay();
+  const { controller, source, musicStatus, isPlaying, isActive, isRepeating, isLoading } = useReplay();
   const runCommand = useReplayCommand();
   const clockText = useReplayClockText();
   const program = useAppSelector(selectProgram);
   const title = [program.timingMode === 'beat' && formatRhythm(program), source === 'music' && program.musicName]
     .filter(Boolean)
     .join(' · ');
-  const isWaiting = isBusy || isLoading;
+  const showsFallbackNotice = isCompact && musicStatus === 'unavailable' && !isBusy;
 
   const rewindButton = (
     <IconButton
@@ -51,7 +52,7 @@ export function TransportCard({ isCompact, isBusy, onOpenSettings }: TransportCa
       icon={isPlaying ? 'pause' : 'play'}
       iconSize={isCompact ? 22 : 26}
       label={isPlaying ? 'Pause' : 'Play'}
-      disabled={isWaiting}
+      disabled={isBusy || isLoading}
       onPress={isPlaying ? controller.pause : () => runCommand(({ play }) => play())}
       style={!isCompact && styles.largePlayButton}
     />
@@ -71,11 +72,26 @@ export function TransportCard({ isCompact, isBusy, onOpenSettings }: TransportCa
 
   return (
     <Card style={styles.card}>
-      <Touchable aria-label={`Timing settings, ${title}`} onPress={onOpenSettings} style={styles.titleRow}>
-        <Icon name={source === 'music' ? 'musical-notes' : 'pulse'} size={18} color="primary" />
-        <Text variant="control" numberOfLines={1} style={layoutStyles.fill}>
-          {isBusy ? 'Adding music…' : title}
-        </Text>
+      <Touchable
+        aria-label={`Timing settings, ${showsFallbackNotice ? FALLBACK_NOTICE : title}`}
+        onPress={onOpenSettings}
+        style={styles.titleRow}
+      >
+        {showsFallbackNotice ? (
+          <>
+            <Icon name="warning" size={18} color="warning" />
+            <Text variant="caption" color="warning" aria-live="polite" style={layoutStyles.fill}>
+              {FALLBACK_NOTICE}
+            </Text>
+          </>
+        ) : (
+          <>
+            <Icon name={source === 'music' ? 'musical-notes' : 'pulse'} size={18} color="primary" />
+            <Text variant="control" numberOfLines={1} style={layoutStyles.fill}>
+              {isBusy ? 'Adding music…' : title}
+            </Text>
+          </>
+        )}
         <Text variant="secondary" isFigure>
           {clockText}
         </Text>

@@ -11,7 +11,7 @@ export const TIMING_HELP: HelpTopic = {
     {
       icon: 'flag-outline',
       title: 'Mark',
-      text: 'In a time-based program, play the music and tap Mark as each element starts. The button names the next one, and Undo takes a mark back.',
+      text: 'In a time-based program, tap the large button to start the music, then tap it again as each element starts. The button names the next one, and Undo takes a mark back.',
     },
     {
       icon: 'keypad-outline',

@@ -5,7 +5,7 @@ import { listEntries, updateElements } from '../program/entries';
 import type { Partner, Program, ProgramElement } from '../program/types';
 import { RefusalError } from '../RefusalError';
 import type { BarPosition } from './formatTiming';
-import { MAX_BAR_COUNT, MAX_LENGTH_BEATS, MAX_START_BEAT, MIN_BAR_COUNT } from './limits';
+import { BEAT_STEP, MAX_BAR_COUNT, MAX_LENGTH_BEATS, MAX_START_BEAT, MIN_BAR_COUNT } from './limits';
 import { listSkaters, type Skater } from './skaters';
 
 type BeatTiming = Pick<ProgramElement, 'startBeat' | 'lengthBeats'>;
@@ -112,6 +112,26 @@ export function setStartBeat(program: Program, entryId: string, startBeat: numbe
   }
   const elements = updateElements(program.elements, lengthChanges);
   return applyTiming({ ...program, elements }, entryId, { startBeat, lengthBeats }, false);
+}
+
+function getStep({ elements }: Program, entryId: string): ProgramElement {
+  const step = elements.find(({ id }) => id === entryId);
+  if (step === undefined) throw new RangeError(`elements has no element with entryId ${entryId}`);
+  return step;
+}
+
+/** Moves the entry's start by `offsetBeats`, down to beat 0. An entry without a start takes the first free beat. */
+export function offsetStartBeat(program: Program, entryId: string, offsetBeats: number): Program {
+  const { startBeat } = getStep(program, entryId);
+  const nextStartBeat = startBeat === null ? inferStartBeat(program, entryId) : Math.max(0, startBeat + offsetBeats);
+  return setStartBeat(program, entryId, nextStartBeat);
+}
+
+/** Changes the entry's length by `offsetBeats`, within the allowed range. An entry without a length gets one beat. */
+export function offsetLengthBeats(program: Program, entryId: string, offsetBeats: number): Program {
+  const { lengthBeats } = getStep(program, entryId);
+  const nextLengthBeats = lengthBeats === null ? 1 : clampValue(lengthBeats + offsetBeats, BEAT_STEP, MAX_LENGTH_BEATS);
+  return setLengthBeats(program, entryId, nextLengthBeats);
 }
 
 /** Returns the fewest bars, within the allowed range, in which every step that has a length ends. */

@@ -1,9 +1,10 @@
+import { clampValue } from '../pattern/geometry';
 import { updateElements } from '../program/entries';
 import type { Program } from '../program/types';
 import { MAX_TIME_MS } from './limits';
 
 function clampTime(timeMs: number): number {
-  return Math.min(MAX_TIME_MS, Math.max(0, Math.round(timeMs)));
+  return clampValue(Math.round(timeMs), 0, MAX_TIME_MS);
 }
 
 /** Sets the start time of the entry, rounded to a millisecond and clamped to the allowed range. */

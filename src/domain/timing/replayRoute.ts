@@ -33,7 +33,7 @@ export interface ReplayFrame {
   point: Point;
 }
 
-/** A keyframe in the making. It has a `distance` if that is known without a search, and otherwise a `placement`. */
+/** The input for one keyframe. It has a `distance` if that is known without a search, and otherwise a `placement`. */
 type Waypoint = { timeMs: number; distance: number } | { timeMs: number; distance: null; placement: PlacedEntry };
 
 function listWaypoints(path: SkatingPath, cues: Cue[], placements: PlacedEntry[], timeline: Timeline): Waypoint[] {

@@ -1,6 +1,6 @@
 import type { Program, ProgramElement, TimingMode } from '../program/types';
 
-export const NO_TIMING = { startMs: null, startBeat: null, lengthBeats: null } as const;
+const NO_TIMING = { startMs: null, startBeat: null, lengthBeats: null } as const;
 
 export function hasTiming({ startMs, startBeat, lengthBeats }: ProgramElement): boolean {
   return startMs !== null || startBeat !== null || lengthBeats !== null;

@@ -12,8 +12,8 @@ import { useAudioStatus } from '../audio/useAudioStatus';
 import { usePlaybackPosition } from '../audio/usePlaybackPosition';
 import { useSharedValueState } from './useSharedValueState';
 
-/** Stands in for the count of started cues while the replay rests at its start. */
-const INACTIVE = -1;
+/** The sentinel count of started cues while the replay is paused at position 0. */
+const INACTIVE_CUE_COUNT = -1;
 
 /** Owns the open program's replay, which stops when the calling component unmounts. */
 export function useReplaySession(): Replay {
@@ -38,11 +38,11 @@ export function useReplaySession(): Replay {
 
   const startedCueCount = useSharedValueState(
     useDerivedValue(() =>
-      isPlaying || positionMs.get() > 0 ? countStartedCues(startTimesMs, positionMs.get()) : INACTIVE,
+      isPlaying || positionMs.get() > 0 ? countStartedCues(startTimesMs, positionMs.get()) : INACTIVE_CUE_COUNT,
     ),
-    INACTIVE,
+    INACTIVE_CUE_COUNT,
   );
-  const isActive = startedCueCount !== INACTIVE;
+  const isActive = startedCueCount !== INACTIVE_CUE_COUNT;
 
   return {
     controller,

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 
 import type { Partner, Program, ProgramElement } from '../../../src/domain/program/types';
-import { countFilledBars, getStartBeat, setLengthBeats, setStartBeat } from '../../../src/domain/timing/beats';
+import {
+  countFilledBars,
+  getStartBeat,
+  offsetLengthBeats,
+  offsetStartBeat,
+  setLengthBeats,
+  setStartBeat,
+} from '../../../src/domain/timing/beats';
 import { MAX_START_BEAT } from '../../../src/domain/timing/limits';
 import { buildElement, buildProgram } from '../../builders/programBuilders';
 
@@ -20,9 +27,9 @@ function enterLengths(steps: [Partner, number][]): Program {
 
 const listStartBeats = (program: Program): (number | null)[] => program.elements.map(({ startBeat }) => startBeat);
 
-const shared = (lengthBeats: number): [Partner, number] => ['both', lengthBeats];
-const man = (lengthBeats: number): [Partner, number] => ['man', lengthBeats];
-const lady = (lengthBeats: number): [Partner, number] => ['lady', lengthBeats];
+const buildSharedStep = (lengthBeats: number): [Partner, number] => ['both', lengthBeats];
+const buildManStep = (lengthBeats: number): [Partner, number] => ['man', lengthBeats];
+const buildLadyStep = (lengthBeats: number): [Partner, number] => ['lady', lengthBeats];
 
 describe('setLengthBeats', () => {
   test('starts each step at the sum of the earlier lengths', () => {
@@ -31,7 +38,7 @@ describe('setLengthBeats', () => {
       fc.property(halfBeatCounts, (counts) => {
         const expected = counts.map((_, index) => counts.slice(0, index).reduce((sum, count) => sum + count / 2, 0));
 
-        expect(listStartBeats(enterLengths(counts.map((count) => shared(count / 2))))).toEqual(expected);
+        expect(listStartBeats(enterLengths(counts.map((count) => buildSharedStep(count / 2))))).toEqual(expected);
       }),
     );
   });
@@ -41,19 +48,25 @@ describe('setLengthBeats', () => {
   });
 
   test('counts each partner’s steps separately between shared steps', () => {
-    const program = enterLengths([shared(2), man(2), man(2), lady(4), shared(1)]);
+    const program = enterLengths([
+      buildSharedStep(2),
+      buildManStep(2),
+      buildManStep(2),
+      buildLadyStep(4),
+      buildSharedStep(1),
+    ]);
 
     expect(listStartBeats(program)).toEqual([0, 2, 4, 2, 6]);
   });
 
   test('leaves the other partner’s steps where they are', () => {
-    const program = enterLengths([man(1), lady(1), man(1), lady(1)]);
+    const program = enterLengths([buildManStep(1), buildLadyStep(1), buildManStep(1), buildLadyStep(1)]);
 
     expect(listStartBeats(setLengthBeats(program, 'step-0', 3))).toEqual([0, 0, 3, 1]);
   });
 
   test('moves a shared step once when both partners’ steps before it lengthen', () => {
-    const program = enterLengths([man(2), lady(2), shared(1), lady(1)]);
+    const program = enterLengths([buildManStep(2), buildLadyStep(2), buildSharedStep(1), buildLadyStep(1)]);
 
     const lengthened = setLengthBeats(setLengthBeats(program, 'step-0', 3), 'step-1', 3);
 
@@ -87,7 +100,7 @@ describe('setLengthBeats', () => {
 
 describe('setStartBeat', () => {
   test('moves the later steps that lengths link to it', () => {
-    const program = enterLengths([shared(2), shared(1), shared(3)]);
+    const program = enterLengths([buildSharedStep(2), buildSharedStep(1), buildSharedStep(3)]);
 
     expect(listStartBeats(setStartBeat(program, 'step-0', 8))).toEqual([8, 10, 11]);
   });
@@ -99,10 +112,28 @@ describe('setStartBeat', () => {
   });
 
   test('changes the previous step’s length to reach the new start', () => {
-    const program = enterLengths([shared(2), shared(1)]);
+    const program = enterLengths([buildSharedStep(2), buildSharedStep(1)]);
 
     expect(setStartBeat(program, 'step-1', 3.5).elements[0].lengthBeats).toBe(3.5);
   });
+});
+
+test.each([
+  ['moves a start by a half beat', 4, 0.5, 4.5],
+  ['stops at beat 0', 1, -4, 0],
+  ['gives an untimed first step beat 0', null, 4, 0],
+])('offsetStartBeat %s', (_title, startBeat, offsetBeats, expected) => {
+  expect(listStartBeats(offsetStartBeat(buildDance([{ startBeat }]), 'step-0', offsetBeats))).toEqual([expected]);
+});
+
+test.each([
+  ['changes a length by a half beat', 2, 0.5, 2.5],
+  ['stops at a half beat', 0.5, -0.5, 0.5],
+  ['gives an untimed step one beat', null, -0.5, 1],
+])('offsetLengthBeats %s', (_title, lengthBeats, offsetBeats, expected) => {
+  expect(offsetLengthBeats(buildDance([{ lengthBeats }]), 'step-0', offsetBeats).elements[0].lengthBeats).toBe(
+    expected,
+  );
 });
 
 test('getStartBeat counts beats from the start of bar 1', () => {
@@ -110,5 +141,5 @@ test('getStartBeat counts beats from the start of bar 1', () => {
 });
 
 test('countFilledBars rounds the longer partner’s steps up to a whole bar', () => {
-  expect(countFilledBars(enterLengths([man(8.5), lady(4)]))).toBe(3);
+  expect(countFilledBars(enterLengths([buildManStep(8.5), buildLadyStep(4)]))).toBe(3);
 });
