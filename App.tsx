@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { OverlayProviders } from './src/components/common/OverlayProviders';
-import { ServicesContext } from './src/context/ServicesContext';
+import { ServicesContext, useServices } from './src/context/ServicesContext';
 import { ThemeProvider } from './src/context/ThemeContext';
 import { useStartup } from './src/hooks/common/useStartup';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -19,6 +19,9 @@ function RenderingFault({ error, resetErrorBoundary }: FallbackProps): ReactElem
 
 function ThemedApp(): ReactElement {
   const appearance = useAppSelector((state) => state.settings.appearance);
+  const { nativeTheme } = useServices();
+  useLayoutEffect(() => nativeTheme.setAppearance(appearance), [nativeTheme, appearance]);
+
   return (
     <ThemeProvider appearance={appearance}>
       <ErrorBoundary FallbackComponent={RenderingFault}>

@@ -7,6 +7,7 @@ import { App } from './App';
 import { createExpoAudioPlayer } from './src/services/device/expoAudioPlayer';
 import { createExpoFileStore } from './src/services/device/expoFileStore';
 import { createExpoHaptics } from './src/services/device/expoHaptics';
+import { createExpoNativeTheme } from './src/services/device/expoNativeTheme';
 import { createExpoNotifications } from './src/services/device/expoNotifications';
 import { createExpoPickers } from './src/services/device/expoPickers';
 import { createExpoPrinting } from './src/services/device/expoPrinting';
@@ -25,6 +26,7 @@ const services: Services = {
   fileStore: createExpoFileStore(),
   pickers: createExpoPickers(),
   haptics: createExpoHaptics(),
+  nativeTheme: createExpoNativeTheme(),
   systemSettings: createExpoSystemSettings(),
   clock: systemClock,
   createId: randomUUID,

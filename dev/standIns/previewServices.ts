@@ -25,6 +25,7 @@ export async function createPreviewServices(): Promise<Services> {
     fileStore,
     pickers: createPreviewPickers(),
     haptics: { tick: () => undefined },
+    nativeTheme: { setAppearance: () => undefined },
     systemSettings: { openAppSettings: explainSystemSettings, openNotificationSettings: explainSystemSettings },
     clock: systemClock,
     createId: randomUUID,

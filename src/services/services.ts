@@ -1,3 +1,4 @@
+import type { Appearance } from '../domain/settings/settings';
 import type { AudioPlayer } from './audioPlayer';
 import type { SqlConnection } from './database/database';
 import type { FileStore, Pickers } from './files';
@@ -12,6 +13,11 @@ export interface Clock {
 
 export interface Haptics {
   tick(): void;
+}
+
+export interface NativeTheme {
+  /** Applies to what the system draws for the app, such as pickers, share sheets and text menus. */
+  setAppearance(appearance: Appearance): void;
 }
 
 export interface SystemSettings {
@@ -30,6 +36,7 @@ export interface Services {
   fileStore: FileStore;
   pickers: Pickers;
   haptics: Haptics;
+  nativeTheme: NativeTheme;
   systemSettings: SystemSettings;
   clock: Clock;
   createId(): string;

@@ -1,3 +1,4 @@
+import type { Appearance } from '../../src/domain/settings/settings';
 import type { Services } from '../../src/services/services';
 import { createFakeAudioPlayer } from './fakeAudioPlayer';
 import { createFakeFileStore, createFakePickers } from './fakeFiles';
@@ -23,6 +24,12 @@ export async function createFakeServices(databaseBytes?: Uint8Array) {
       haptics.tickCount += 1;
     },
   };
+  const nativeTheme = {
+    appearance: 'system' as Appearance,
+    setAppearance(appearance: Appearance): void {
+      nativeTheme.appearance = appearance;
+    },
+  };
   const systemSettings = {
     openedPages: [] as string[],
     openAppSettings: async (): Promise<void> => void systemSettings.openedPages.push('app'),
@@ -38,6 +45,7 @@ export async function createFakeServices(databaseBytes?: Uint8Array) {
     fileStore,
     pickers: createFakePickers(),
     haptics,
+    nativeTheme,
     systemSettings,
     clock,
     createId: (): string => `id-${(idCount += 1)}`,
