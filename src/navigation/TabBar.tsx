@@ -35,39 +35,41 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       ]}
     >
       {state.routes[state.index].name !== 'Metronome' && <MetronomeStatusBar />}
-      <View role="tablist" style={[layoutStyles.column, styles.tabs]}>
-        {state.routes.map(({ key, name }, index) => {
-          const isSelected = index === state.index;
-          const color = isSelected ? 'primary' : 'secondaryText';
-          const icon = TAB_ICONS[name as keyof TabParamList];
-          const hasBadge = name === 'Log' && bladeState !== 'none';
-          return (
-            <Touchable
-              key={key}
-              role="tab"
-              aria-label={hasBadge ? `${name}, blades need attention` : name}
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(name, undefined, { merge: true })}
-              style={[styles.tab, isShort && styles.shortTab]}
-            >
-              <View>
-                <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-                {hasBadge && (
-                  <View style={[styles.badge, { backgroundColor: badgeColor, borderColor: colors.surface }]} />
-                )}
-              </View>
-              <Text
-                variant="caption"
-                weight={isSelected ? 'semibold' : 'medium'}
-                color={color}
-                maxFontSizeMultiplier={1.1}
-                style={styles.label}
+      <View style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
+        <View role="tablist" style={[layoutStyles.column, styles.tabs]}>
+          {state.routes.map(({ key, name }, index) => {
+            const isSelected = index === state.index;
+            const color = isSelected ? 'primary' : 'secondaryText';
+            const icon = TAB_ICONS[name as keyof TabParamList];
+            const hasBadge = name === 'Log' && bladeState !== 'none';
+            return (
+              <Touchable
+                key={key}
+                role="tab"
+                aria-label={hasBadge ? `${name}, blades need attention` : name}
+                aria-selected={isSelected}
+                onPress={() => navigation.navigate(name, undefined, { merge: true })}
+                style={[styles.tab, isShort && styles.shortTab]}
               >
-                {name}
-              </Text>
-            </Touchable>
-          );
-        })}
+                <View>
+                  <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+                  {hasBadge && (
+                    <View style={[styles.badge, { backgroundColor: badgeColor, borderColor: colors.surface }]} />
+                  )}
+                </View>
+                <Text
+                  variant="caption"
+                  weight={isSelected ? 'semibold' : 'medium'}
+                  color={color}
+                  maxFontSizeMultiplier={1.1}
+                  style={styles.label}
+                >
+                  {name}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
       </View>
     </View>
   );

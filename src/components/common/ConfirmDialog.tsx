@@ -1,11 +1,13 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
 
 import { useTheme } from '../../context/ThemeContext';
-import { radii, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { Button } from './Button';
+import { DialogFrame } from './DialogFrame';
 import { Text } from './Text';
+
+const DIALOG_PADDING = 20;
 
 interface ConfirmDialogProps {
   title: string;
@@ -19,47 +21,40 @@ interface ConfirmDialogProps {
   children?: ReactNode;
 }
 
-/** Shows for as long as it is mounted. */
+/** Shows for as long as it is mounted. The text scrolls and the buttons stay in view. */
 export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, onConfirm, onCancel, children } = props;
   const { colors } = useTheme();
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Portal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <ScrollView
-          role="alertdialog"
-          aria-label={title}
-          style={styles.scroller}
-          contentContainerStyle={styles.content}
-        >
+    <DialogFrame onDismiss={onCancel}>
+      <View role="alertdialog" aria-label={title} style={styles.dialog}>
+        <ScrollView alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={styles.content}>
           <Text variant="cardTitle" role="heading">
             {title}
           </Text>
           <Text color="secondaryText">{message}</Text>
           {children}
-          <View style={styles.buttons}>
-            {cancelLabel !== null && (
-              <Button label={cancelLabel} variant="outlined" onPress={onCancel} style={styles.button} />
-            )}
-            <Button
-              label={confirmLabel}
-              onPress={onConfirm}
-              style={[styles.button, isDestructive && { backgroundColor: colors.error }]}
-            />
-          </View>
         </ScrollView>
-      </Dialog>
-    </Portal>
+        <View style={styles.buttons}>
+          {cancelLabel !== null && (
+            <Button label={cancelLabel} variant="outlined" onPress={onCancel} style={styles.button} />
+          )}
+          <Button
+            label={confirmLabel}
+            onPress={onConfirm}
+            style={[styles.button, isDestructive && { backgroundColor: colors.error }]}
+          />
+        </View>
+      </View>
+    </DialogFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', width: '88%', maxWidth: 400, maxHeight: '90%', borderRadius: radii.sheet },
-  // Paper's dialog gives its first child a top margin.
-  scroller: { marginTop: 0 },
-  content: { gap: spacing.sm, padding: 20 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.md },
-  button: { flexGrow: 1, minWidth: 110 },
+  dialog: { flexShrink: 1, gap: spacing.md, paddingVertical: DIALOG_PADDING },
+  content: { gap: spacing.sm, paddingHorizontal: DIALOG_PADDING, paddingBottom: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingHorizontal: DIALOG_PADDING },
+  button: { flexGrow: 1, minWidth: 110, maxWidth: '100%' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '../../hooks/common/useWindowLayout';
 import { spacing } from '../../theme/tokens';
 import type { LabelledAction } from './Banner';
 import { Button } from './Button';
@@ -16,21 +17,26 @@ interface EmptyStateProps {
   secondaryAction?: LabelledAction;
 }
 
-/** Fills and centres itself in its parent, which should scroll. */
+/** Fills and centres itself in its parent, which should scroll. In a short window, the illustration is beside the text. */
 export function EmptyState({ illustration, title, message, action, secondaryAction }: EmptyStateProps): ReactElement {
+  const { isShort } = useWindowLayout();
   return (
-    <View style={styles.container}>
-      <View aria-hidden style={styles.illustration}>
-        {illustration}
+    <View style={[styles.container, isShort && styles.shortContainer]}>
+      {illustration && (
+        <View aria-hidden style={styles.illustration}>
+          {illustration}
+        </View>
+      )}
+      <View style={[styles.content, isShort && styles.shortContent]}>
+        <Text variant="title" role="heading" style={styles.centered}>
+          {title}
+        </Text>
+        <Text color="secondaryText" style={styles.centered}>
+          {message}
+        </Text>
+        {action && <Button {...action} style={styles.action} />}
+        {secondaryAction && <Button {...secondaryAction} variant="text" />}
       </View>
-      <Text variant="title" role="heading" style={styles.centered}>
-        {title}
-      </Text>
-      <Text color="secondaryText" style={styles.centered}>
-        {message}
-      </Text>
-      {action && <Button {...action} style={styles.action} />}
-      {secondaryAction && <Button {...secondaryAction} variant="text" />}
     </View>
   );
 }
@@ -40,12 +46,22 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     alignSelf: 'center',
-    gap: spacing.sm,
+    gap: spacing.xl,
     width: '100%',
     maxWidth: 380,
     padding: spacing.lg,
   },
-  illustration: { alignItems: 'center', marginBottom: spacing.lg },
+  shortContainer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: 0,
+  },
+  illustration: { alignItems: 'center' },
+  content: { gap: spacing.sm },
+  shortContent: { flexGrow: 1, flexShrink: 1, flexBasis: 240, maxWidth: 340 },
   centered: { textAlign: 'center' },
   action: { marginTop: spacing.md },
 });

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider } from 'react-native-toast-notifications';
 
 import { useTheme } from '../../context/ThemeContext';
 import { MOTION_DURATION_MS, radii, spacing } from '../../theme/tokens';
 import { Icon } from './Icon';
+import { ModalHost } from './ModalPortal';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
@@ -25,7 +25,6 @@ function ToastMessage({ message, isError }: { message: ReactNode; isError: boole
 
 /** Hosts sheets and dialogs above the screens, and toasts above those. */
 export function OverlayProviders({ children }: { children: ReactNode }): ReactElement {
-  const { paper } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
     <ToastProvider
@@ -35,7 +34,7 @@ export function OverlayProviders({ children }: { children: ReactNode }): ReactEl
       animationDuration={MOTION_DURATION_MS}
       renderToast={({ message, type }) => <ToastMessage message={message} isError={type === 'danger'} />}
     >
-      <PaperProvider theme={paper}>{children}</PaperProvider>
+      <ModalHost>{children}</ModalHost>
     </ToastProvider>
   );
 }

@@ -5,15 +5,16 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { BackHandler, Keyboard, KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useBackButton } from '../../hooks/common/useBackButton';
 import { useScrollToFocusedInput } from '../../hooks/common/useScrollToFocusedInput';
 import { MOTION_DURATION_MS, radii, spacing } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layoutStyles';
+import { ModalPortal } from './ModalPortal';
 import { Text } from './Text';
 
 const MAX_SHEET_WIDTH = 560;
@@ -40,23 +41,22 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Dismiss" />;
 }
 
+/** Replaces the library's handle, which screen readers announce as an adjustable control that does nothing. */
+function Handle(): ReactElement {
+  const { colors } = useTheme();
+  return <View style={[styles.handle, { backgroundColor: colors.border }]} />;
+}
+
 function MountedSheet(props: SheetProps & { onExit(): void }): ReactElement {
   const { isVisible, onClose, onExit, title, header, size = 'content', children } = props;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const { contentRef, handleViewportLayout } = useScrollToFocusedInput((y) => scrollRef.current?.scrollTo({ y }));
-
-  useEffect(() => {
-    if (!isVisible) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isVisible, onClose]);
+  const [containerHeight, setContainerHeight] = useState(height);
+  useBackButton(isVisible, onClose);
 
   // A timer ends the exit, because the sheet reports no close when it is hidden before it has finished opening.
   useEffect(() => {
@@ -66,6 +66,8 @@ function MountedSheet(props: SheetProps & { onExit(): void }): ReactElement {
     return () => clearTimeout(timer);
   }, [isVisible, onExit]);
 
+  const topGap = insets.top + spacing.md;
+  const marginHorizontal = Math.max(insets.left, insets.right, (width - MAX_SHEET_WIDTH) / 2);
   const titleRow = header ?? (
     <View style={[layoutStyles.row, styles.titleRow]}>
       <Text variant="cardTitle" role="heading" numberOfLines={2} style={layoutStyles.fill}>
@@ -81,11 +83,12 @@ function MountedSheet(props: SheetProps & { onExit(): void }): ReactElement {
       keyboardVerticalOffset={-insets.bottom}
       role="dialog"
       aria-label={title}
-      aria-modal={isVisible}
+      accessibilityViewIsModal={isVisible}
+      onAccessibilityEscape={onClose}
       aria-hidden={!isVisible}
       style={[StyleSheet.absoluteFill, !isVisible && styles.exiting]}
     >
-      <View style={layoutStyles.fill}>
+      <View style={layoutStyles.fill} onLayout={({ nativeEvent }) => setContainerHeight(nativeEvent.layout.height)}>
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -95,12 +98,16 @@ function MountedSheet(props: SheetProps & { onExit(): void }): ReactElement {
           enableContentPanningGesture={false}
           enableDynamicSizing={size === 'content'}
           snapPoints={size === 'full' ? FULL_HEIGHT : undefined}
-          topInset={insets.top + spacing.md}
+          topInset={size === 'full' ? topGap : 0}
+          // When the keyboard or a rotation shrinks the container, the library ignores a move to position 0 and leaves
+          // the sheet off screen. A height limit, unlike `topInset`, keeps the position above 0.
+          maxDynamicContentSize={containerHeight - topGap}
           animationConfigs={ANIMATION_CONFIG}
           backdropComponent={Backdrop}
-          backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
-          handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}
-          style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+          handleComponent={Handle}
+          // On Android, a gesture passes through views that have no background colour and taps the backdrop.
+          backgroundComponent={null}
+          style={[styles.body, { marginHorizontal, backgroundColor: colors.surface }]}
           onClose={isVisible ? onClose : undefined}
         >
           {size === 'full' ? (
@@ -147,16 +154,16 @@ export function Sheet(props: SheetProps): ReactElement | null {
 
   if (opening.lastProps === null) return null;
   return (
-    <Portal>
+    <ModalPortal isOpen={isVisible}>
       <MountedSheet key={opening.count} {...opening.lastProps} isVisible={isVisible} onExit={finishExit} />
-    </Portal>
+    </ModalPortal>
   );
 }
 
 const styles = StyleSheet.create({
   exiting: { pointerEvents: 'none' },
-  background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, borderRadius: 0 },
-  handle: { width: 36, height: 5 },
+  body: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  handle: { alignSelf: 'center', width: 36, height: 5, margin: 10, borderRadius: radii.pill },
   titleRow: { marginRight: -spacing.md, marginTop: -spacing.xs },
   gutters: { paddingHorizontal: spacing.lg },
   content: { gap: spacing.md },

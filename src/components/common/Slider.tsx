@@ -33,12 +33,12 @@ export function Slider(props: SliderProps): ReactElement {
   const [trackWidth, setTrackWidth] = useState(1);
   const draggedFraction = useSharedValue<number | null>(null);
 
-  function commit(nextFraction: number): void {
+  function commitFraction(nextFraction: number): void {
     onCommit(Math.min(1, Math.max(0, nextFraction)));
     draggedFraction.set(null);
   }
 
-  function dragTo({ x }: { x: number }): void {
+  function handleDragSample({ x }: { x: number }): void {
     'worklet';
     const nextFraction = Math.min(1, Math.max(0, (x - THUMB_SIZE / 2) / trackWidth));
     draggedFraction.set(nextFraction);
@@ -48,16 +48,16 @@ export function Slider(props: SliderProps): ReactElement {
   const pan = Gesture.Pan()
     .withTestId(testID)
     .minDistance(0)
-    .onBegin(dragTo)
-    .onUpdate(dragTo)
-    .onFinalize(() => scheduleOnRN(commit, draggedFraction.get() ?? fraction.get()));
+    .onBegin(handleDragSample)
+    .onUpdate(handleDragSample)
+    .onFinalize(() => scheduleOnRN(commitFraction, draggedFraction.get() ?? fraction.get()));
 
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (draggedFraction.get() ?? fraction.get()) * trackWidth }],
   }));
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    commit(fraction.get() + (nativeEvent.actionName === 'increment' ? accessibilityStep : -accessibilityStep));
+    commitFraction(fraction.get() + (nativeEvent.actionName === 'increment' ? accessibilityStep : -accessibilityStep));
   }
 
   return (

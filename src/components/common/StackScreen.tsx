@@ -23,7 +23,8 @@ interface StackScreenProps {
 export function StackScreen({ title, actions, footer, children }: StackScreenProps): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const sideInsets = { paddingLeft: left, paddingRight: right };
   const scrollRef = useRef<ScrollView>(null);
   const { contentRef, handleViewportLayout } = useScrollToFocusedInput((y) => scrollRef.current?.scrollTo({ y }));
 
@@ -39,13 +40,19 @@ export function StackScreen({ title, actions, footer, children }: StackScreenPro
           {actions}
         </View>
       </HeaderBar>
-      <ScrollView ref={scrollRef} onLayout={handleViewportLayout} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        ref={scrollRef}
+        onLayout={handleViewportLayout}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={sideInsets}
+      >
         <View ref={contentRef} collapsable={false} style={[layoutStyles.content, styles.content]}>
           {children}
         </View>
       </ScrollView>
       <View
         style={[
+          sideInsets,
           { paddingBottom: bottom },
           footer !== undefined && [styles.footerBar, { backgroundColor: colors.surface, borderColor: colors.border }],
         ]}

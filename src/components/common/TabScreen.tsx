@@ -29,7 +29,7 @@ export function TabScreen({ title, actions, tabs, children }: TabScreenProps): R
           <Text variant={isShort ? 'title' : 'screenTitle'} role="heading" numberOfLines={1} style={layoutStyles.fill}>
             {title}
           </Text>
-          {isShort && <View style={styles.inlineTabs}>{tabs}</View>}
+          {isShort && tabs !== undefined && <View style={styles.inlineTabs}>{tabs}</View>}
           <View style={styles.actions}>{actions}</View>
         </View>
         {!isShort && tabs}

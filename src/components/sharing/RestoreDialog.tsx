@@ -59,13 +59,13 @@ export function RestoreDialog({ plan, onConfirm, onCancel }: RestoreDialogProps)
       onConfirm={onConfirm}
       onCancel={onCancel}
     >
-      <CountTable counts={plan.counts} />
       <Banner
         tone="warning"
         icon="warning-outline"
         title="Later changes will be lost"
         message={plan.deletionNotice ?? undefined}
       />
+      <CountTable counts={plan.counts} />
       <Text variant="secondary">
         Restored programs keep the music and pictures that they have on this device. {plan.mediaNotice}
       </Text>

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Toast } from 'react-native-toast-notifications';
 
@@ -34,6 +33,9 @@ function tryAction(action: () => void, failureMessage?: string): boolean {
   }
 }
 
+const MESSAGES: Messages = { showMessage: (message) => showToast(message, 'normal'), showError, tryAction };
+
+/** Returns stable functions. */
 export function useMessages(): Messages {
-  return useMemo(() => ({ showMessage: (message) => showToast(message, 'normal'), showError, tryAction }), []);
+  return MESSAGES;
 }

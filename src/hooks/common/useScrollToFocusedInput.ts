@@ -1,4 +1,4 @@
-import { type RefObject, useRef } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard, type LayoutChangeEvent, TextInput, type View } from 'react-native';
 
 /** Room for the error line under a field. */
@@ -13,13 +13,25 @@ interface FocusedInputScrolling {
 
 export function useScrollToFocusedInput(scrollToOffset: (offset: number) => void): FocusedInputScrolling {
   const contentRef = useRef<View>(null);
+  const viewportHeightRef = useRef(0);
+
+  function revealFocusedInput(): void {
+    if (contentRef.current === null) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_x, y, _width, height) => {
+      scrollToOffset(Math.max(0, y + height + CLEARANCE - viewportHeightRef.current));
+    });
+  }
+
+  // iOS shrinks the viewport before it reports the keyboard as visible, and Android does so afterwards.
+  const handleKeyboardShow = useEffectEvent(revealFocusedInput);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => handleKeyboardShow());
+    return () => subscription.remove();
+  }, []);
 
   function handleViewportLayout(event: LayoutChangeEvent): void {
-    if (!Keyboard.isVisible() || contentRef.current === null) return;
-    const viewportHeight = event.nativeEvent.layout.height;
-    TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_x, y, _width, height) => {
-      scrollToOffset(Math.max(0, y + height + CLEARANCE - viewportHeight));
-    });
+    viewportHeightRef.current = event.nativeEvent.layout.height;
+    if (Keyboard.isVisible()) revealFocusedInput();
   }
 
   return { contentRef, handleViewportLayout };
