@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '../components/common/Button';
+import { DiscardGuard } from '../components/common/DiscardGuard';
 import { FormTextField } from '../components/common/FormTextField';
 import { OptionCards } from '../components/common/OptionCards';
 import { StackScreen } from '../components/common/StackScreen';
@@ -30,19 +31,27 @@ export function NewProgramScreen(): ReactElement {
     resolver: zodResolver(newProgramSchema),
     defaultValues: { name: '', discipline: 'single', timingMode: 'time' },
   });
+  const hasName = useWatch({ control, name: 'name' }).trim() !== '';
+  const [isCreated, setIsCreated] = useState(false);
+  // Validation is asynchronous, so two quick taps can both submit before `isCreated` is rendered.
+  const isCreatedRef = useRef(false);
 
-  const submitProgram = handleSubmit((details) => {
-    // A second tap can arrive while the screen is still sliding away.
-    if (!navigation.isFocused()) return;
-    tryAction(() => {
-      const programId = dispatch(addProgram(details));
-      dispatch(openProgram(programId));
-      navigation.dispatch(StackActions.replace('ProgramEditor'));
-    });
-  });
+  // Leaving waits for a render with `isCreated` set, which lifts the discard guard.
+  useEffect(() => {
+    if (isCreated) navigation.dispatch(StackActions.replace('ProgramEditor'));
+  }, [isCreated, navigation]);
+
+  function createAndOpen(details: z.infer<typeof newProgramSchema>): void {
+    if (isCreatedRef.current) return;
+    isCreatedRef.current = tryAction(() => dispatch(openProgram(dispatch(addProgram(details)))));
+    setIsCreated(isCreatedRef.current);
+  }
 
   return (
-    <StackScreen title="New program" footer={<Button label="Create program" onPress={submitProgram} />}>
+    <StackScreen
+      title="New program"
+      footer={<Button label="Create program" onPress={() => handleSubmit(createAndOpen)()} />}
+    >
       <FormTextField
         control={control}
         name="name"
@@ -70,6 +79,7 @@ export function NewProgramScreen(): ReactElement {
           />
         )}
       />
+      <DiscardGuard hasUnsavedChanges={hasName && !isCreated} message="This program has not been created yet." />
     </StackScreen>
   );
 }

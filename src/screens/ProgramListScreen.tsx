@@ -27,6 +27,11 @@ export function ProgramListScreen(): ReactElement {
     navigation.navigate('NewProgram');
   }
 
+  function openSharedProgram(): void {
+    setQuery('');
+    sharedProgramFlow.pickFile();
+  }
+
   return (
     <TabScreen
       title="Programs"
@@ -37,7 +42,7 @@ export function ProgramListScreen(): ReactElement {
             iconSize={24}
             label={IMPORT_LABEL}
             color="primary"
-            onPress={sharedProgramFlow.pickFile}
+            onPress={openSharedProgram}
           />
         )
       }
@@ -54,7 +59,7 @@ export function ProgramListScreen(): ReactElement {
             title="No programs yet"
             message="Trace your pattern on the rink, add your elements and watch the score add up."
             action={{ label: 'Create a program', icon: 'add', onPress: openNewProgramForm }}
-            secondaryAction={{ label: IMPORT_LABEL, onPress: sharedProgramFlow.pickFile }}
+            secondaryAction={{ label: IMPORT_LABEL, onPress: openSharedProgram }}
           />
         </ScrollView>
       )}

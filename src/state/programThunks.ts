@@ -7,6 +7,7 @@ import {
   readProgram,
   updateProgramName,
 } from '../services/database/repositories/programRepository';
+import { editorSlice } from './slices/editorSlice';
 import { invalidatePrograms } from './slices/revisionsSlice';
 import type { AppThunk } from './store';
 
@@ -46,6 +47,7 @@ export function renameProgram(programId: string, name: string): AppThunk {
 export function removeProgram(programId: string): AppThunk {
   return (dispatch, _getState, { database }) => {
     deleteProgram(database, programId);
+    dispatch(editorSlice.actions.recordDeletion(programId));
     dispatch(invalidatePrograms());
   };
 }

@@ -8,8 +8,12 @@ import { type AppStore, createAppStore } from './store';
 /** Runs only at launch, when no undo history can refer to a file. */
 function deleteUnreferencedMedia(database: Database, fileStore: FileStore): void {
   const referencedPaths = new Set(listReferencedMediaPaths(database));
-  for (const path of fileStore.listMediaPaths()) {
-    if (!referencedPaths.has(path)) fileStore.deleteMedia(path);
+  try {
+    for (const path of fileStore.listMediaPaths()) {
+      if (!referencedPaths.has(path)) fileStore.deleteMedia(path);
+    }
+  } catch {
+    // A leftover file only takes space, and the next launch tries again.
   }
 }
 

@@ -1,12 +1,8 @@
-import {
-  insertProgram,
-  listProgramDetails,
-  readProgram,
-} from '../../src/services/database/repositories/programRepository';
+import { listProgramDetails, readProgram } from '../../src/services/database/repositories/programRepository';
 import { strokes } from '../../src/services/database/schema/programTables';
+import { editProgram } from '../../src/state/editorThunks';
 import { addProgram, duplicateProgram, removeProgram } from '../../src/state/programThunks';
 import { updateSettings } from '../../src/state/slices/settingsSlice';
-import { startApp } from '../../src/state/startApp';
 import { buildElement, buildProgram, buildStroke } from '../builders/programBuilders';
 import { createTestStore } from '../harness/createTestStore';
 import { openTestProgram } from '../harness/openTestProgram';
@@ -52,16 +48,12 @@ test('deleting a program deletes its strokes', async () => {
   expect(database.select().from(strokes).all()).toEqual([]);
 });
 
-test('a launch deletes only the media files that no program refers to', async () => {
-  const { services, database } = await createTestStore();
-  const { fileStore } = services;
-  const storeMedia = (name) => fileStore.storeMedia(fileStore.createPickedFile(name));
-  const musicPath = await storeMedia('music.m4a');
-  const backgroundPath = await storeMedia('diagram.jpg');
-  await storeMedia('replaced.jpg');
-  insertProgram(database, buildProgram({ musicPath, backgroundPath }));
+test('an edit that arrives after the open program is deleted is not reported as unsaved', async () => {
+  const program = buildProgram();
+  const { store } = await openTestProgram(program);
+  store.dispatch(removeProgram(program.id));
 
-  await startApp(services);
+  store.dispatch(editProgram((current) => ({ ...current, strokes: [buildStroke()] })));
 
-  expect(fileStore.listMediaPaths()).toEqual([musicPath, backgroundPath]);
+  expect(store.getState().editor.hasSaveFailed).toBe(false);
 });

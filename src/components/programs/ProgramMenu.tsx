@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import type { Program, ProgramDetails } from '../../domain/program/types';
 import { useMessages } from '../../hooks/common/useMessages';
@@ -26,6 +26,13 @@ export function ProgramMenu(props: ProgramMenuProps): ReactElement {
   const { showMessage, tryAction } = useMessages();
   const [prompt, setPrompt] = useState<'rename' | 'delete' | null>(null);
   const [sharedProgram, setSharedProgram] = useState<Program | null>(null);
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  // Waits for a render after the deletion, in which the editor lifts its discard guard.
+  const reportDeletion = useEffectEvent(() => onDeleted?.());
+  useEffect(() => {
+    if (isDeleted) reportDeletion();
+  }, [isDeleted]);
 
   function handleDuplicate(): void {
     if (tryAction(() => dispatch(duplicateProgram(getProgram())))) showMessage('A copy is now in your programs');
@@ -37,7 +44,7 @@ export function ProgramMenu(props: ProgramMenuProps): ReactElement {
 
   function handleDelete(): void {
     setPrompt(null);
-    if (tryAction(() => dispatch(removeProgram(program.id)), 'That program could not be deleted')) onDeleted?.();
+    setIsDeleted(tryAction(() => dispatch(removeProgram(program.id)), 'That program could not be deleted'));
   }
 
   const actions: SheetAction[] = [

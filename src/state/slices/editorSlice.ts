@@ -7,7 +7,7 @@ export const MAX_HISTORY_LENGTH = 50;
 export interface EditorState {
   /** The open program. It stays after the editor closes, until another one opens. */
   program: Program | null;
-  /** The version that the database holds. The next save writes the difference from it. */
+  /** The version that the database holds, or null once it is deleted. The next save writes the difference from it. */
   savedProgram: Program | null;
   hasSaveFailed: boolean;
   undoStack: Program[];
@@ -71,6 +71,11 @@ export const editorSlice = createSlice({
     },
     recordSaveFailure(draft) {
       draft.hasSaveFailed = true;
+    },
+    recordDeletion(draft, { payload: programId }: PayloadAction<string>) {
+      if (draft.program?.id !== programId) return;
+      draft.savedProgram = null;
+      draft.hasSaveFailed = false;
     },
     setSelectedElementId(draft, { payload }: PayloadAction<string | null>) {
       draft.selectedElementId = payload;
