@@ -27,6 +27,17 @@ test('Retry opens a database that failed to migrate, with its data whole', async
   expect(await screen.findByRole('button', { name: 'Open Short' })).toBeVisible();
 });
 
+test('a database fault names the SQLite error', async () => {
+  const { services } = await createTestStore();
+  services.connection.onStatement = (source) => {
+    if (source === 'COMMIT') throw new Error('disk I/O error');
+  };
+
+  render(<App services={services} />);
+
+  expect(await screen.findByText(/disk I\/O error/)).toBeVisible();
+});
+
 test('a database from a newer version is explained and not reset', async () => {
   const { services, database } = await createStoreWithProgram();
   database.run(sql`insert into __drizzle_migrations (hash, created_at) values ('', 99999999999999)`);

@@ -26,7 +26,8 @@ export function useStartup(services: Services): Startup {
         setStartup({
           status: 'failed',
           fault: error instanceof NewerDatabaseError ? 'newerDatabase' : 'database',
-          detail: String(error),
+          // Drizzle's own message names the query, and its cause names the SQLite error.
+          detail: String((error instanceof Error && error.cause) || error),
           retry: () => setAttemptCount(attemptCount + 1),
         }),
     );
