@@ -4,8 +4,8 @@ import { encodeBackupFile, parseBackupFile } from '../domain/sharing/backupFile'
 import { createBackupFileName } from '../domain/sharing/fileNames';
 import { planRestore, type RestorePlan } from '../domain/sharing/restorePlan';
 import { readDeviceInventory, readUserData, replaceUserData } from '../services/database/repositories/backupRepository';
+import { shareNewFile } from '../services/fileExchange';
 import type { ShareRequest } from '../services/sharing';
-import { shareNewFile } from './sharingThunks';
 import { invalidateLog, invalidatePrograms } from './slices/revisionsSlice';
 import { mergeSettings } from './slices/settingsSlice';
 import type { AppThunk } from './store';

@@ -11,7 +11,8 @@ import {
   listProgramDetails,
   readProgram,
 } from '../../src/services/database/repositories/programRepository';
-import { importProgram, readPickedFile, renderProgramSummary, shareProgram } from '../../src/state/sharingThunks';
+import { readPickedFile } from '../../src/services/fileExchange';
+import { importProgram, renderProgramSummary, shareProgram } from '../../src/state/sharingThunks';
 import { editedProgram } from '../builders/editorArbitraries';
 import { createMutatedJson } from '../builders/jsonMutations';
 import { buildProgram } from '../builders/programBuilders';

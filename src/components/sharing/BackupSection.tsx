@@ -48,13 +48,15 @@ export function BackupSection(): ReactElement {
         />
       )}
       {restore.progressLabel !== null && <ProgressDialog label={restore.progressLabel} />}
-      {restore.plan && <RestoreDialog plan={restore.plan} onConfirm={restore.confirm} onCancel={restore.dismiss} />}
+      {restore.plan && (
+        <RestoreDialog plan={restore.plan} onConfirm={restore.confirmRestore} onCancel={restore.closeDialog} />
+      )}
       {restore.failureMessage !== null && (
         <FileFailureDialog
           title="Backup not restored"
           message={restore.failureMessage}
           onPickFile={restore.pickFile}
-          onClose={restore.dismiss}
+          onClose={restore.closeDialog}
         />
       )}
     </>

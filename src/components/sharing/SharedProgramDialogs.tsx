@@ -10,12 +10,17 @@ interface SharedProgramDialogsProps {
 }
 
 export function SharedProgramDialogs({ flow }: SharedProgramDialogsProps): ReactElement | null {
-  const { isReading, failureMessage, addedProgram, pickFile, openAddedProgram, dismiss } = flow;
+  const { isReading, failureMessage, addedProgram, pickFile, openAddedProgram, closeDialog } = flow;
 
   if (isReading) return <ProgressDialog label="Opening the program…" />;
   if (failureMessage !== null) {
     return (
-      <FileFailureDialog title="Program not opened" message={failureMessage} onPickFile={pickFile} onClose={dismiss} />
+      <FileFailureDialog
+        title="Program not opened"
+        message={failureMessage}
+        onPickFile={pickFile}
+        onClose={closeDialog}
+      />
     );
   }
   if (!addedProgram?.mediaNotice) return null;
@@ -26,7 +31,7 @@ export function SharedProgramDialogs({ flow }: SharedProgramDialogsProps): React
       confirmLabel="Open program"
       cancelLabel="Later"
       onConfirm={openAddedProgram}
-      onCancel={dismiss}
+      onCancel={closeDialog}
     />
   );
 }

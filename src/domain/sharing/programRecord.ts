@@ -139,10 +139,11 @@ function assertValidPattern({ discipline, strokes, elements }: ProgramRecord): v
     throw createDamageError('a program for one skater has a partner’s line');
   }
   const lastPointIndexes = new Map(strokes.map(({ id, points }) => [id, points.length - 1]));
-  const strayIndex = elements.findIndex(
+  const invalidMarkerIndex = elements.findIndex(
     ({ marker }) => marker?.kind === 'stroke' && marker.pointIndex > (lastPointIndexes.get(marker.strokeId) ?? -1),
   );
-  if (strayIndex >= 0) throw createDamageError(`the marker of element ${strayIndex + 1} is not on the pattern`);
+  if (invalidMarkerIndex >= 0)
+    throw createDamageError(`the marker of element ${invalidMarkerIndex + 1} is not on the pattern`);
 }
 
 /** Applies the editor's own rules and checks ids and references. Throws a `RefusalError`. */

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { RefusalError } from '../../domain/RefusalError';
 import type { FileKind } from '../../domain/sharing/fileEnvelope';
-import { readPickedFile } from '../../state/sharingThunks';
+import { readPickedFile } from '../../services/fileExchange';
 
 const PICKER_FAILURE_MESSAGE =
   'Your files could not be opened. If the file is in a cloud drive, download it to this device, then try again.';

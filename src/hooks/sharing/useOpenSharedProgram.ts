@@ -16,7 +16,7 @@ export interface SharedProgramFlow {
   /** The added program, while the user reads which media to choose again. */
   addedProgram: ImportedProgram | null;
   openAddedProgram(): void;
-  dismiss(): void;
+  closeDialog(): void;
 }
 
 /** Render `<SharedProgramDialogs flow>` with the result. `onOpen` receives the id of the program that was added. */
@@ -37,7 +37,7 @@ export function useOpenSharedProgram(onOpen: (programId: string) => void): Share
     onOpen(program.id);
   }
 
-  function dismiss(): void {
+  function closeDialog(): void {
     clearFailure();
     setAddedProgram(null);
   }
@@ -48,9 +48,9 @@ export function useOpenSharedProgram(onOpen: (programId: string) => void): Share
     failureMessage: failure?.message ?? null,
     addedProgram,
     openAddedProgram() {
-      dismiss();
+      closeDialog();
       if (addedProgram !== null) onOpen(addedProgram.id);
     },
-    dismiss,
+    closeDialog,
   };
 }

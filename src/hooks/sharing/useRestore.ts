@@ -16,8 +16,8 @@ export interface RestoreFlow {
   failureMessage: string | null;
   /** The validated backup that awaits confirmation. */
   plan: RestorePlan | null;
-  confirm(): void;
-  dismiss(): void;
+  confirmRestore(): void;
+  closeDialog(): void;
 }
 
 export function useRestore(): RestoreFlow {
@@ -31,7 +31,7 @@ export function useRestore(): RestoreFlow {
     void runTask('read', READ_FAILURE_MESSAGE, () => pickAndRead((text) => setPlan(dispatch(prepareRestore(text)))));
   }
 
-  function confirm(): void {
+  function confirmRestore(): void {
     if (plan === null) return;
     setPlan(null);
     void runTask('write', WRITE_FAILURE_MESSAGE, () => {
@@ -40,12 +40,12 @@ export function useRestore(): RestoreFlow {
     });
   }
 
-  function dismiss(): void {
+  function closeDialog(): void {
     clearFailure();
     setPlan(null);
   }
 
   const readingLabel = isReading ? 'Checking the backup…' : null;
   const progressLabel = activeTaskName === 'write' ? 'Restoring…' : readingLabel;
-  return { pickFile, progressLabel, failureMessage: failure?.message ?? null, plan, confirm, dismiss };
+  return { pickFile, progressLabel, failureMessage: failure?.message ?? null, plan, confirmRestore, closeDialog };
 }

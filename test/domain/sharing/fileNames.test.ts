@@ -8,6 +8,7 @@ test.each([
   ['Free 2026/27 [v2]', 'Free 2026 27 v2 (Rinktrace).pdf'],
   ['../../database', 'database (Rinktrace).pdf'],
   ['⛸⛸', 'Program (Rinktrace).pdf'],
+  ['Gala ⛸\ufe0f', 'Gala (Rinktrace).pdf'],
 ])('names the file of %s', (programName, expectedFileName) => {
   expect(createProgramFileName(programName, 'pdf')).toBe(expectedFileName);
 });

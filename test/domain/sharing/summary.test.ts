@@ -41,7 +41,7 @@ test('shows the bar, beat and length of a step', () => {
 });
 
 test.each([
-  ['simple', '+3 +2 10.10 12.71'],
+  ['simple', '+3/+2 10.10 12.71'],
   ['isu', 'loop +3 10.10 11.87'],
 ] as const)('grades a combination as the %s rules do', (scoringRules, expectedText) => {
   expect(renderText({ scoringRules, elements: combination })).toContain(expectedText);

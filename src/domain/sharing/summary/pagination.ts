@@ -3,7 +3,7 @@ import { createMarkup, type Markup } from './markup';
 import { CONTENT_HEIGHT_PX } from './page';
 
 // iOS prints through WebKit, which neither repeats a table's header nor keeps a row whole across a page break. The
-// summary therefore breaks its own pages, from heights that err on the tall side.
+// summary therefore breaks its own pages, from overestimated heights.
 
 export const BODY_FONT_PX = 11;
 export const LINE_HEIGHT_PX = 14;

@@ -44,7 +44,7 @@ function listScoreColumns({ scoringRules }: Program, { entryScores }: ProgramSco
       return entryScore === undefined ? '' : format(entryScore, members);
     };
   const formatGrades = ({ goe, elementScores }: EntryScore, [{ groupKind }]: ProgramElement[]): string =>
-    (hasSingleGrade(groupKind, scoringRules) ? [{ goe }] : elementScores).map((part) => formatGoe(part.goe)).join(' ');
+    (hasSingleGrade(groupKind, scoringRules) ? [{ goe }] : elementScores).map((part) => formatGoe(part.goe)).join('/');
 
   return [
     { heading: 'Level', className: 'centre', widthPx: 42, formatCell: ({ members }) => formatLevels(members) },
