@@ -4,9 +4,10 @@ import { ScrollView } from 'react-native';
 
 import { listWornSets } from '../../domain/blades/bladeWear';
 import { useWearList } from '../../hooks/blades/useWearList';
+import { EmptyState } from '../common/EmptyState';
+import { Illustration } from '../common/Illustration';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
-import { LogEmptyState } from '../log/LogEmptyState';
 import { BladeSetCard } from './BladeSetCard';
 import { NotificationNotice } from './NotificationNotice';
 
@@ -20,8 +21,8 @@ export function BladesTab(): ReactElement {
     <ScrollView contentContainerStyle={layoutStyles.content}>
       {listWornSets(wearList).length > 0 && <NotificationNotice />}
       {activeSets.length === 0 && (
-        <LogEmptyState
-          icon="snow-outline"
+        <EmptyState
+          illustration={<Illustration icon="snow-outline" />}
           title="No blades in use"
           message="Add a set, or bring one back, so that your sessions count towards its next grind."
           action={{ label: 'Add a blade set', icon: 'add', onPress: () => navigation.navigate('BladeSetForm', {}) }}

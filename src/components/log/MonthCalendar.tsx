@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { type MD3Theme, ThemeProvider } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 
@@ -44,8 +44,7 @@ export function MonthCalendar({ value, maxDate, onSelect }: MonthCalendarProps):
   const years = [value, useToday()].map((date) => parseCalendarDate(date).getFullYear());
 
   return (
-    // The year list is a vertical `FlatList`, for which React Native logs an error when the nearest scroll view is vertical.
-    <ScrollView horizontal scrollEnabled={false} style={styles.calendar} contentContainerStyle={styles.content}>
+    <View style={styles.calendar}>
       <ThemeProvider theme={calendarTheme}>
         <Calendar
           locale={LOCALE}
@@ -58,11 +57,10 @@ export function MonthCalendar({ value, maxDate, onSelect }: MonthCalendarProps):
           onChange={({ date }: { date?: Date }) => date && onSelect(toCalendarDate(date))}
         />
       </ThemeProvider>
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   calendar: { height: CALENDAR_HEIGHT, marginHorizontal: -spacing.lg, marginVertical: -spacing.md },
-  content: { width: '100%' },
 });

@@ -8,7 +8,9 @@ import { useToday } from '../../hooks/common/useToday';
 import { useHistory } from '../../hooks/log/useHistory';
 import { spacing } from '../../theme/tokens';
 import { CardSeparator } from '../common/CardSeparator';
+import { EmptyState } from '../common/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../common/FloatingButton';
+import { Illustration } from '../common/Illustration';
 import { layoutStyles } from '../common/layoutStyles';
 import { SearchField } from '../common/SearchField';
 import { type Option, SegmentedControl } from '../common/SegmentedControl';
@@ -16,7 +18,6 @@ import { Text } from '../common/Text';
 import { CostRangeControls } from './CostRangeControls';
 import { CostSummary } from './CostSummary';
 import { HistoryRow } from './HistoryRow';
-import { LogEmptyState } from './LogEmptyState';
 
 type HistoryMode = 'date' | 'cost';
 
@@ -57,8 +58,8 @@ export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
     }
     if (isSearch) {
       return (
-        <LogEmptyState
-          icon="search-outline"
+        <EmptyState
+          illustration={<Illustration icon="search-outline" />}
           title="Nothing found"
           message={`No note, rink or type matches “${deferredQuery.trim()}”.`}
           action={{ label: 'Show all sessions', onPress: () => setQuery('') }}
@@ -66,8 +67,8 @@ export function SessionsTab({ banner }: { banner: ReactNode }): ReactElement {
       );
     }
     return (
-      <LogEmptyState
-        icon="calendar-outline"
+      <EmptyState
+        illustration={<Illustration icon="calendar-outline" />}
         title="No sessions yet"
         message="Log your time on the ice to follow your hours, costs and blade wear."
         action={{ ...logAction, icon: 'add' }}

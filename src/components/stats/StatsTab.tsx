@@ -9,10 +9,11 @@ import { useActivityTotals } from '../../hooks/log/useActivityTotals';
 import { useMoneyFormatter } from '../../hooks/log/useMoneyFormatter';
 import { usePeriodSeries } from '../../hooks/log/usePeriodSeries';
 import { spacing } from '../../theme/tokens';
+import { EmptyState } from '../common/EmptyState';
+import { Illustration } from '../common/Illustration';
 import { layoutStyles } from '../common/layoutStyles';
 import { type Option, SegmentedControl } from '../common/SegmentedControl';
 import { BreakdownCard } from '../log/BreakdownCard';
-import { LogEmptyState } from '../log/LogEmptyState';
 import { EfficiencyCard } from './EfficiencyCard';
 import { type ChartUnit, PeriodChart } from './PeriodChart';
 import { StatTile } from './StatTile';
@@ -51,8 +52,8 @@ export function StatsTab(): ReactElement {
   if (!hasEarlierSessions && !hasLaterSessions && periods.every(({ sessionCount }) => sessionCount === 0)) {
     return (
       <ScrollView contentContainerStyle={layoutStyles.content}>
-        <LogEmptyState
-          icon="stats-chart-outline"
+        <EmptyState
+          illustration={<Illustration icon="stats-chart-outline" />}
           title="No stats yet"
           message="Log a session to see how much of your ice time you use each week and month."
           action={{ label: 'Log session', icon: 'add', onPress: () => navigation.navigate('SessionForm', {}) }}
