@@ -1,5 +1,6 @@
 import { openNewElementsPane, typeCodes } from '../browser/elements';
 import { expect, openPane, tap, test } from '../browser/preview';
+import { createRinkLocator } from '../browser/rink';
 import { createTouchscreen, interpolateLine } from '../browser/touch';
 
 const SETTLE_MS = 800;
@@ -26,6 +27,29 @@ test('drags a combination below two other elements by its handle', async ({ page
   await expect(getRow(page, /^\d/)).toHaveText([/2A/, /FCSp/, /3Lz/, /3T/, /StSq/]);
 });
 
+test('opens a row after a tap on its handle', async ({ page }) => {
+  await openNewElementsPane(page, 'Free');
+  await typeCodes(page, '3Lz 2A FCSp4');
+  const { x, y } = await getPosition(page.getByRole('button', { name: 'Reorder element 2' }));
+  await page.touchscreen.tap(x, y);
+
+  await tap(page, /^2\. 2A/);
+
+  await expect(page.getByLabel('Element score 3.30')).toBeVisible();
+});
+
+test('keeps the order when a handle is tapped after a swipe over the rows', async ({ page }) => {
+  await openNewElementsPane(page, 'Free');
+  await typeCodes(page, '3Lz 2A FCSp4 StSq3');
+  const start = await getPosition(getRow(page, /^1\. 3Lz/));
+  const touchscreen = await createTouchscreen(page);
+  await touchscreen.drag(interpolateLine(start, { x: start.x, y: start.y + 135 }));
+
+  await touchscreen.drag([await getPosition(page.getByRole('button', { name: 'Reorder element 1' }))]);
+
+  expect(await getPosition(getRow(page, /^1\. 3Lz/))).toEqual(start);
+});
+
 test('scrolls to an element that is added after 600 others', async ({ page }) => {
   await openNewElementsPane(page, 'Long');
   await typeCodes(page, '2A '.repeat(600));
@@ -43,7 +67,8 @@ test('selects and scrolls to the row of a tapped marker', async ({ page }) => {
   await typeCodes(page, '2A '.repeat(20));
   await openPane(page, 'Pattern');
   const touchscreen = await createTouchscreen(page);
-  await touchscreen.drag(interpolateLine({ x: 130, y: 170 }, { x: 260, y: 660 }));
+  const locate = await createRinkLocator(page);
+  await touchscreen.drag(interpolateLine(locate(4, 22), locate(56, 8)));
   await page.getByRole('button', { name: 'Autoplace', exact: true }).click();
 
   const { x, y } = await getPosition(page.getByLabel('Marker 16, 2A'));

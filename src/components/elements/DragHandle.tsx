@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Icon } from '../common/Icon';
 
+const MAX_TAP_DISTANCE = 10;
 const MOVE_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },
   { name: 'moveDown', label: 'Move down' },
@@ -13,19 +14,21 @@ interface DragHandleProps {
   label: string;
   isDragged: boolean;
   onDragStart(): void;
+  onDragCancel(): void;
   /** The screen-reader alternative to dragging. */
   onStep(indexChange: -1 | 1): void;
 }
 
-export function DragHandle({ label, isDragged, onDragStart, onStep }: DragHandleProps): ReactElement {
-  // This gesture only reports the touch-down. It never activates, so the list's own pan goes on to move the row.
-  const touchDown = Gesture.Pan()
-    .manualActivation(true)
+export function DragHandle({ label, isDragged, onDragStart, onDragCancel, onStep }: DragHandleProps): ReactElement {
+  // The drag starts at touch-down. Movement fails this tap, and the list's own pan goes on to move the row.
+  const tap = Gesture.Tap()
+    .maxDistance(MAX_TAP_DISTANCE)
     .runOnJS(true)
-    .onBegin(() => onDragStart());
+    .onBegin(() => onDragStart())
+    .onEnd(() => onDragCancel());
 
   return (
-    <GestureDetector gesture={touchDown}>
+    <GestureDetector gesture={tap}>
       <View
         accessible
         role="button"

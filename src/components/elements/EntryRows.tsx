@@ -23,6 +23,7 @@ interface EntryRowsProps {
   isHighlighted: boolean;
   isDragged: boolean;
   onDragStart(): void;
+  onDragCancel(): void;
   onMove(entryId: string, targetIndex: number): void;
   onOpenElement(elementId: string): void;
 }
@@ -53,7 +54,7 @@ function GroupHeader({ entryId, height }: { entryId: string; height: number }): 
 
 /** One item of the draggable list: an element's row, or a group's header and rows, which move together. */
 export const EntryRows = memo(function EntryRows(props: EntryRowsProps): ReactElement {
-  const { entry, index, heights, isHighlighted, isDragged, onDragStart, onMove, onOpenElement } = props;
+  const { entry, index, heights, isHighlighted, isDragged, onDragStart, onDragCancel, onMove, onOpenElement } = props;
   const { colors, accentShadow } = useTheme();
   const isGroup = entry.memberIds.length > 1;
 
@@ -62,6 +63,7 @@ export const EntryRows = memo(function EntryRows(props: EntryRowsProps): ReactEl
       label={`Reorder element ${entry.number}`}
       isDragged={isDragged}
       onDragStart={onDragStart}
+      onDragCancel={onDragCancel}
       onStep={(indexChange) => onMove(entry.id, index + indexChange)}
     />
   );
