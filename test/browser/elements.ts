@@ -1,9 +1,9 @@
+import { fillField } from './fields';
 import { createProgram, openPane, openPreview } from './preview';
 
 export async function typeCodes(page, text) {
-  const field = page.getByRole('textbox', { name: 'Type codes' });
-  await field.fill(text);
-  await field.press('Enter');
+  await fillField(page, 'Type codes', text);
+  await page.getByRole('button', { name: 'Add typed codes' }).click();
 }
 
 /** Opens the preview on the Elements pane of a new, empty program. */

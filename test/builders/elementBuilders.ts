@@ -1,16 +1,9 @@
 import { catalog } from '../../src/data/catalog';
 import { formatEntry } from '../../src/domain/notation/formatElement';
-import { parseElements } from '../../src/domain/notation/parseElements';
 import { listEntries } from '../../src/domain/program/entries';
 import type { Partner, Program, ProgramElement } from '../../src/domain/program/types';
+import { parseNotation } from './notationBuilders';
 import { buildProgram } from './programBuilders';
-
-let idCount = 0;
-
-export function createTestId(): string {
-  idCount += 1;
-  return `id-${idCount}`;
-}
 
 /** Builds a program from typed notation. `changesByIndex` sets further fields of its elements. */
 export function buildTypedProgram(
@@ -19,7 +12,7 @@ export function buildTypedProgram(
   changesByIndex: Record<number, Partial<ProgramElement>> = {},
 ): Program {
   const program = buildProgram(overrides);
-  const elements = parseElements(catalog, notation, program.discipline, createTestId);
+  const elements = parseNotation(notation, program.discipline);
   return { ...program, elements: elements.map((element, index) => ({ ...element, ...changesByIndex[index] })) };
 }
 

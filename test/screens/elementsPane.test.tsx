@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import * as elementDescriptions from '../../src/domain/elements/describeElement';
 import { readProgram } from '../../src/services/database/repositories/programRepository';
@@ -34,6 +35,15 @@ describe('typed entry', () => {
     expect(screen.getByText(/“3Lzz” is not a code/)).toBeVisible();
     expect(screen.getByLabelText('Type codes')).toHaveDisplayValue('2A 3Lzz');
     expect(readStoredProgram().elements).toEqual([]);
+  });
+
+  test('dismisses the keyboard on Return in an empty field', async () => {
+    await renderPane(buildProgram());
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    submitCodes(' ');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   test('completes the last code from a suggestion', async () => {
@@ -163,6 +173,13 @@ test('moves an entry by a screen-reader action', async () => {
   });
 
   expect(formatProgram(readStoredProgram())).toBe('3F 2A');
+});
+
+test('offers the grade scale to screen readers as an adjustable control', async () => {
+  await renderPane(buildTypedProgram('3Lz'));
+  await press(/^1\. 3Lz/);
+
+  expect(screen.getByLabelText('Grade of execution')).toHaveProp('accessibilityRole', 'adjustable');
 });
 
 test('renders only the graded row of 600', async () => {

@@ -9,6 +9,7 @@ import type { Discipline } from '../../domain/program/types';
 import { useCodeSearch } from '../../hooks/catalog/useCodeSearch';
 import { useWindowLayout } from '../../hooks/common/useWindowLayout';
 import { spacing } from '../../theme/tokens';
+import { CardSeparator } from '../common/CardSeparator';
 import { layoutStyles } from '../common/layoutStyles';
 import { SearchField } from '../common/SearchField';
 import { Text } from '../common/Text';
@@ -40,6 +41,7 @@ function getRowKey(row: ResultRow): string {
 export function CodeFinder({ discipline, type, onPick, onDone }: CodeFinderProps): ReactElement {
   const { colors } = useTheme();
   const { isShort } = useWindowLayout();
+  const hasInlineChips = isShort && type === undefined;
   const fixedFilter = { discipline: discipline ?? null, type: type ?? null };
   const { filter, sections, availableTypes, updateFilter } = useCodeSearch({ ...fixedFilter, query: '' });
   const [addedCodes, setAddedCodes] = useState<ElementCode[]>([]);
@@ -66,13 +68,13 @@ export function CodeFinder({ discipline, type, onPick, onDone }: CodeFinderProps
 
   return (
     <View style={[layoutStyles.fill, { backgroundColor: colors.background }]}>
-      <View style={[layoutStyles.column, isShort ? styles.inlineControls : styles.controls]}>
+      <View style={[layoutStyles.column, hasInlineChips ? styles.inlineControls : styles.controls]}>
         <SearchField
           label="Search codes"
           placeholder="Code or name"
           value={filter.query}
           onChangeText={(query) => changeFilter({ query })}
-          style={isShort ? styles.inlineSearch : styles.search}
+          style={hasInlineChips ? styles.inlineSearch : styles.search}
           trailing={
             discipline === undefined && (
               <DisciplineFilter
@@ -83,7 +85,7 @@ export function CodeFinder({ discipline, type, onPick, onDone }: CodeFinderProps
           }
         />
         {type === undefined && (
-          <View style={isShort && layoutStyles.fill}>
+          <View style={hasInlineChips && layoutStyles.fill}>
             <TypeChips
               types={availableTypes}
               selectedType={filter.type}
@@ -97,6 +99,7 @@ export function CodeFinder({ discipline, type, onPick, onDone }: CodeFinderProps
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
+        ItemSeparatorComponent={CardSeparator}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -122,6 +125,6 @@ const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.lg },
   inlineControls: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.xs },
   inlineSearch: { flex: 1, marginLeft: spacing.lg },
-  results: { gap: spacing.sm, paddingTop: 0 },
-  seasonNote: { marginTop: spacing.sm, textAlign: 'center' },
+  results: { gap: 0, paddingTop: 0 },
+  seasonNote: { marginTop: spacing.lg, textAlign: 'center' },
 });

@@ -31,5 +31,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
     marginTop: spacing.sm,
+    marginBottom: -spacing.xs,
   },
 });

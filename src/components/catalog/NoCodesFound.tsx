@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { catalog } from '../../data/catalog';
 import { type CodeFilter, searchCodes } from '../../domain/catalog/searchCodes';
 import { DISCIPLINE_LABELS } from '../../domain/program/labels';
+import { useWindowLayout } from '../../hooks/common/useWindowLayout';
 import type { LabelledAction } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';
 import { Illustration } from '../common/Illustration';
 
 interface NoCodesFoundProps {
   filter: CodeFilter;
-  /** The filter with every restriction lifted that the user is free to lift. */
+  /** The filter with only the restrictions that the user cannot remove. */
   widestFilter: CodeFilter;
   onChangeFilter(filter: CodeFilter): void;
 }
@@ -18,7 +19,7 @@ function hasMatches(filter: CodeFilter): boolean {
   return searchCodes(catalog, filter).length > 0;
 }
 
-function getAdvice(props: NoCodesFoundProps): { message: string; action: LabelledAction } {
+function getEmptyStateProps(props: NoCodesFoundProps): { message: string; action: LabelledAction } {
   const { filter, widestFilter, onChangeFilter } = props;
   if (hasMatches(widestFilter)) {
     return {
@@ -27,7 +28,7 @@ function getAdvice(props: NoCodesFoundProps): { message: string; action: Labelle
     };
   }
 
-  const action = { label: 'Start again', onPress: () => onChangeFilter({ ...filter, query: '' }) };
+  const action = { label: 'Clear the search', onPress: () => onChangeFilter({ ...filter, query: '' }) };
   if (filter.discipline !== null && hasMatches({ ...widestFilter, discipline: null })) {
     return { message: `The codes that match are not used in ${DISCIPLINE_LABELS[filter.discipline]}.`, action };
   }
@@ -35,7 +36,12 @@ function getAdvice(props: NoCodesFoundProps): { message: string; action: Labelle
 }
 
 export function NoCodesFound(props: NoCodesFoundProps): ReactElement {
+  const { isShort } = useWindowLayout();
   return (
-    <EmptyState illustration={<Illustration icon="search-outline" />} title="No codes found" {...getAdvice(props)} />
+    <EmptyState
+      illustration={!isShort && <Illustration icon="search-outline" />}
+      title="No codes found"
+      {...getEmptyStateProps(props)}
+    />
   );
 }

@@ -17,7 +17,7 @@ function getHint(publishedValue: string | undefined, isOverridden: boolean, isCo
   if (publishedValue === undefined) return 'There is no published solo value here. Enter the one from your rule book.';
   const source = isCouplesValue ? 'couples value' : 'ISU value';
   return isOverridden
-    ? `Your own value, in place of the ${source} of ${publishedValue}. Each grade is worth 10 % of it.`
+    ? `Your own value, in place of the ${source} of ${publishedValue}. Each grade is worth 10\u00a0% of it.`
     : `This is the ${source}. Type over it if your category uses another.`;
 }
 

@@ -20,15 +20,15 @@ const CALL_NAMES: Record<Call, string> = {
 
 interface CallToggle {
   label: string;
-  isOn: boolean;
+  isChecked: boolean;
   onToggle(): void;
 }
 
 function listToggles({ element, code, discipline, onEdit, onUpdate }: ElementSectionProps): CallToggle[] {
   const { id, rotationCall, edgeCall, hasVCall, isRepeat, isSecondHalf } = element;
   const toggles: CallToggle[] = [];
-  const addCall = (call: Call, isOn: boolean, onToggle: () => void): void => {
-    if (code.calls.includes(call)) toggles.push({ label: `${CALL_NAMES[call]} (${call})`, isOn, onToggle });
+  const addCall = (call: Call, isChecked: boolean, onToggle: () => void): void => {
+    if (code.calls.includes(call)) toggles.push({ label: `${CALL_NAMES[call]} (${call})`, isChecked, onToggle });
   };
 
   for (const call of ROTATION_CALLS) {
@@ -39,11 +39,11 @@ function listToggles({ element, code, discipline, onEdit, onUpdate }: ElementSec
   }
   addCall('V', hasVCall, () => onUpdate({ hasVCall: !hasVCall }));
   if (allowsRepeat(code)) {
-    toggles.push({ label: 'Repeat (+REP)', isOn: isRepeat, onToggle: () => onUpdate({ isRepeat: !isRepeat }) });
+    toggles.push({ label: 'Repeat (+REP)', isChecked: isRepeat, onToggle: () => onUpdate({ isRepeat: !isRepeat }) });
   }
   if (allowsSecondHalf(code, discipline)) {
     const onToggle = (): void => onEdit((program) => setSecondHalf(program, id, !isSecondHalf));
-    toggles.push({ label: 'Second half (x)', isOn: isSecondHalf, onToggle });
+    toggles.push({ label: 'Second half (x)', isChecked: isSecondHalf, onToggle });
   }
   return toggles;
 }
@@ -55,14 +55,14 @@ export function CallControls(props: ElementSectionProps): ReactElement | null {
   return (
     <FieldFrame label="Calls and bonuses">
       <View style={styles.chips}>
-        {toggles.map(({ label, isOn, onToggle }) => (
+        {toggles.map(({ label, isChecked, onToggle }) => (
           <Chip
             key={label}
             role="checkbox"
             label={label}
-            aria-checked={isOn}
+            aria-checked={isChecked}
             aria-selected={undefined}
-            isSelected={isOn}
+            isSelected={isChecked}
             onPress={onToggle}
           />
         ))}

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 
+import type { ElementCode } from '../../domain/catalog/types';
 import { useTryDispatch } from '../../hooks/elements/useTryDispatch';
 import { selectPartnerView, selectProgram } from '../../state/editorSelectors';
 import { addPickedCode } from '../../state/elementThunks';
@@ -12,10 +13,11 @@ export function CodePickerSheet(props: SheetVisibility): ReactElement {
   const tryDispatch = useTryDispatch();
   const discipline = useAppSelector((state) => selectProgram(state).discipline);
   const partnerView = useAppSelector(selectPartnerView);
+  const addCode = useCallback((code: ElementCode) => tryDispatch(addPickedCode(code)), [tryDispatch]);
 
   return (
     <Sheet title={partnerView === 'both' ? 'Add elements' : `Add the ${partnerView}’s steps`} size="full" {...props}>
-      <CodeFinder discipline={discipline} onPick={(code) => tryDispatch(addPickedCode(code))} onDone={props.onClose} />
+      <CodeFinder discipline={discipline} onPick={addCode} onDone={props.onClose} />
     </Sheet>
   );
 }

@@ -59,8 +59,8 @@ export function ElementDetails(props: ElementDetailsProps): ReactElement | null 
   if (!element) return null;
   const code = getCode(catalog, element.codeId);
   const members = getEntryMembers(elements, elementId);
-  const needsOwnValue = code.isScored && code.season === null;
-  const hasMore = code.isScored && !needsOwnValue;
+  const lacksPublishedValue = code.isScored && code.season === null;
+  const hasExpandableSection = code.isScored && !lacksPublishedValue;
 
   function applyEdit(edit: ProgramEdit): void {
     if (drafts.commitDrafts()) editProgram(edit);
@@ -79,7 +79,7 @@ export function ElementDetails(props: ElementDetailsProps): ReactElement | null 
     <>
       <ElementSummary {...section} members={members} />
       <LevelControls {...section} />
-      {needsOwnValue && <BaseValueFields {...section} />}
+      {lacksPublishedValue && <BaseValueFields {...section} />}
       {code.isScored && (
         <GoeControl
           value={goe}
@@ -114,7 +114,7 @@ export function ElementDetails(props: ElementDetailsProps): ReactElement | null 
         multiline
       />
       <View style={styles.secondaryRow}>
-        {hasMore && (
+        {hasExpandableSection && (
           <Button
             label="More"
             icon={isExpanded ? 'chevron-up' : 'chevron-down'}
@@ -128,7 +128,7 @@ export function ElementDetails(props: ElementDetailsProps): ReactElement | null 
         )}
         <PositionControl {...section} />
       </View>
-      {hasMore && isExpanded && (
+      {hasExpandableSection && isExpanded && (
         <>
           <CallControls {...section} />
           <BaseValueFields {...section} />

@@ -26,8 +26,8 @@ function formatBreakdown({ baseValue, goePoints }: Score): string {
 function Totals({ members }: { members: ProgramElement[] }): ReactElement {
   const { colors } = useTheme();
   const { score, entryScores } = useAppSelector(selectProgramScore);
-  const [openingScore] = useState(score);
-  const change = score.minus(openingScore);
+  const [initialScore] = useState(score);
+  const change = score.minus(initialScore);
   const groupScore = members.length > 1 ? entryScores.get(members[0].id) : undefined;
 
   return (

@@ -3,23 +3,22 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { hasPartners } from '../../domain/program/disciplines';
 import { useWindowLayout } from '../../hooks/common/useWindowLayout';
-import { selectPartnerView, selectProgram, selectVisibleEntries } from '../../state/editorSelectors';
+import { selectProgram, selectVisibleEntries } from '../../state/editorSelectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { setPartnerView, setSelectedElementId } from '../../state/slices/editorSlice';
+import { setSelectedElementId } from '../../state/slices/editorSlice';
 import { spacing } from '../../theme/tokens';
 import { layoutStyles } from '../common/layoutStyles';
-import { SegmentedControl } from '../common/SegmentedControl';
+import { PartnerViewControl } from '../editor/PartnerViewControl';
 import { CodePickerSheet } from './CodePickerSheet';
 import { ElementList } from './ElementList';
 import { ElementSheet } from './ElementSheet';
 import { MemberPickerSheet } from './MemberPickerSheet';
 import { NoElements } from './NoElements';
-import { PARTNER_OPTIONS } from './partnerOptions';
 import { ScoringRulesSheet } from './ScoringRulesSheet';
 import { TotalCard } from './TotalCard';
 import { TypedEntryBar } from './TypedEntryBar';
 
-/** A lower pane, as above a keyboard, shrinks the total card to one line. */
+/** A shorter pane, as above a keyboard, shrinks the total card to one line. */
 const MIN_FULL_CARD_PANE_HEIGHT = 380;
 const MIN_ILLUSTRATED_PANE_HEIGHT = 580;
 
@@ -35,7 +34,6 @@ export function ElementsPane({ highlightedEntryId = null }: ElementsPaneProps): 
   const { isShort, hasThreePanes } = useWindowLayout();
   const isPartnered = useAppSelector((state) => hasPartners(selectProgram(state).discipline));
   const isEmpty = useAppSelector((state) => selectVisibleEntries(state).length === 0);
-  const partnerView = useAppSelector(selectPartnerView);
   const selectedElementId = useAppSelector((state) => state.editor.selectedElementId);
   const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
   const [paneHeight, setPaneHeight] = useState(Infinity);
@@ -63,14 +61,7 @@ export function ElementsPane({ highlightedEntryId = null }: ElementsPaneProps): 
             isCompact={!isShort && paneHeight < MIN_FULL_CARD_PANE_HEIGHT}
             onOpenRules={() => setOpenSheet('scoringRules')}
           />
-          {isPartnered && (
-            <SegmentedControl
-              label="Partner view"
-              options={PARTNER_OPTIONS}
-              value={partnerView}
-              onChange={(partner) => dispatch(setPartnerView(partner))}
-            />
-          )}
+          {isPartnered && <PartnerViewControl label="Partner view" />}
         </ScrollView>
         <View style={[layoutStyles.fill, isShort && styles.sideList]}>
           {isEmpty ? (

@@ -50,7 +50,7 @@ function GradeBar({ grade, goe, hasLabel }: { grade: number; goe: number; hasLab
         weight={isCurrent ? 'bold' : 'medium'}
         color={isCurrent ? color : 'secondaryText'}
         maxFontSizeMultiplier={1.1}
-        style={[styles.gradeLabel, !isCurrent && styles.restingLabel]}
+        style={[styles.gradeLabel, !isCurrent && styles.inactiveLabel]}
       >
         {hasLabel || isCurrent ? formatGoe(grade) : ' '}
       </Text>
@@ -88,7 +88,7 @@ export function GoeControl({ value, hint, onChange }: GoeControlProps): ReactEle
         <GestureDetector gesture={Gesture.Race(pan, tap)}>
           <View
             accessible
-            role="slider"
+            accessibilityRole="adjustable"
             aria-label={LABEL}
             aria-valuetext={formatGoe(value)}
             accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
@@ -126,5 +126,5 @@ const styles = StyleSheet.create({
   bar: { height: 18, borderRadius: 6 },
   currentBar: { height: 28 },
   gradeLabel: { width: 30, lineHeight: 19, textAlign: 'center' },
-  restingLabel: { fontSize: 11 },
+  inactiveLabel: { fontSize: 11 },
 });

@@ -19,6 +19,9 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 const CHIP_HEIGHT = 24;
+/** With larger type, the total and the chip no longer fit side by side on a 320-point screen. */
+const MAX_TOTAL_FONT_SCALE = 1;
+const MAX_CHIP_FONT_SCALE = 1.15;
 
 interface TotalCardProps {
   /** Shows only the total and the rule set, which leaves room for the list above a keyboard. */
@@ -43,7 +46,7 @@ function RulesChip({ rules, onPress }: { rules: ScoringRules; onPress(): void })
   return (
     <Touchable aria-label={`Scoring rules: ${name}`} onPress={onPress} style={styles.chipTarget}>
       <View style={[styles.chip, { backgroundColor: colors.heroChip }]}>
-        <Text variant="caption" color="onHero">
+        <Text variant="caption" color="onHero" maxFontSizeMultiplier={MAX_CHIP_FONT_SCALE}>
           {chipLabel}
         </Text>
         <Icon name="chevron-down" size={13} color="onHero" />
@@ -98,6 +101,7 @@ export function TotalCard({ isCompact, onOpenRules }: TotalCardProps): ReactElem
             isFigure
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_TOTAL_FONT_SCALE}
           >
             {totalText}
           </Text>
@@ -153,6 +157,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 18,
+    paddingVertical: spacing.xs,
     borderBottomLeftRadius: radii.hero,
     borderBottomRightRadius: radii.hero,
   },

@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo, useRef } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { catalog } from '../../data/catalog';
 import { type CodeSuggestion, suggestCodes } from '../../domain/notation/suggestCodes';
-import type { Discipline } from '../../domain/program/types';
+import type { Discipline, Partner } from '../../domain/program/types';
 import { useWindowLayout } from '../../hooks/common/useWindowLayout';
 import { useTypedCodes } from '../../hooks/elements/useTypedCodes';
 import { selectPartnerView, selectProgram } from '../../state/editorSelectors';
@@ -17,6 +17,8 @@ import { CodeSuggestions } from './CodeSuggestions';
 
 const MAX_SINGLE_LINE_LENGTH = 18;
 const MAX_LINE_COUNT = 3;
+/** With larger type, the full placeholder wraps out of the field on a 320-point screen. */
+const MAX_FULL_PLACEHOLDER_FONT_SCALE = 1.1;
 
 const EXAMPLE_CODES: Record<Discipline, string> = {
   single: '3Lz+3T',
@@ -25,9 +27,15 @@ const EXAMPLE_CODES: Record<Discipline, string> = {
   solo_dance_uk: 'LFO RFI',
 };
 
+function getPlaceholder(discipline: Discipline, partnerView: Partner, fontScale: number): string {
+  if (fontScale > MAX_FULL_PLACEHOLDER_FONT_SCALE) return 'Type codes';
+  return partnerView === 'both' ? `Type codes, like ${EXAMPLE_CODES[discipline]}` : `Type the ${partnerView}’s steps`;
+}
+
 export function TypedEntryBar({ onOpenPicker }: { onOpenPicker(): void }): ReactElement {
   const { colors } = useTheme();
   const { isShort } = useWindowLayout();
+  const { fontScale } = useWindowDimensions();
   const discipline = useAppSelector((state) => selectProgram(state).discipline);
   const partnerView = useAppSelector(selectPartnerView);
   const { text, error, changeText, submitText } = useTypedCodes();
@@ -64,20 +72,15 @@ export function TypedEntryBar({ onOpenPicker }: { onOpenPicker(): void }): React
             ref={inputRef}
             label="Type codes"
             isLabelHidden
-            placeholder={
-              partnerView === 'both'
-                ? `Type codes, like ${EXAMPLE_CODES[discipline]}`
-                : `Type the ${partnerView}’s steps`
-            }
+            placeholder={getPlaceholder(discipline, partnerView, fontScale)}
             value={text}
             error={error}
             onChangeText={changeText}
-            onSubmitEditing={submitText}
+            onSubmitEditing={hasText ? submitText : Keyboard.dismiss}
             // A single-line field would drop the line breaks of a pasted chart or protocol. Return still submits.
             multiline
             numberOfLines={isLong && !isShort ? MAX_LINE_COUNT : 1}
             submitBehavior="submit"
-            blurOnSubmit
             returnKeyType="done"
             autoCapitalize="none"
             autoComplete="off"

@@ -1,16 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { z } from 'zod';
 
 import { RefusalError } from '../../domain/RefusalError';
-import { deleteDraft, readDraft, writeDraft } from '../../services/database/repositories/draftRepository';
 import { selectProgram } from '../../state/editorSelectors';
 import { addTypedCodes } from '../../state/elementThunks';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { readTypedCodesDraft, storeTypedCodesDraft } from '../../state/typedCodesDraftThunks';
 import { useAppStateChange } from '../common/useAppStateChange';
 import { useMessages } from '../common/useMessages';
-
-const DRAFT_KEY = 'typedCodes';
-const draftSchema = z.object({ programId: z.string(), text: z.string() });
 
 interface TypedCodes {
   text: string;
@@ -25,22 +21,14 @@ export function useTypedCodes(): TypedCodes {
   const dispatch = useAppDispatch();
   const { showError, tryAction } = useMessages();
   const programId = useAppSelector((state) => selectProgram(state).id);
-  const [database] = useState(() => dispatch((_dispatch, _getState, dependencies) => dependencies.database));
-  const [storedText, setStoredText] = useState(() => {
-    const draft = draftSchema.safeParse(readDraft(database, DRAFT_KEY)).data;
-    return draft?.programId === programId ? draft.text : '';
-  });
+  const [storedText, setStoredText] = useState(() => dispatch(readTypedCodesDraft(programId)));
   const [text, setText] = useState(storedText);
   const [error, setError] = useState<string>();
 
   function storeText(nextText: string): void {
     if (nextText === storedText) return;
     setStoredText(nextText);
-    tryAction(() =>
-      nextText === ''
-        ? deleteDraft(database, DRAFT_KEY)
-        : writeDraft(database, DRAFT_KEY, { programId, text: nextText }),
-    );
+    tryAction(() => dispatch(storeTypedCodesDraft(programId, nextText)));
   }
 
   const storeCurrentText = useEffectEvent(() => storeText(text));
@@ -53,7 +41,6 @@ export function useTypedCodes(): TypedCodes {
   }
 
   function submitText(): void {
-    if (text.trim() === '') return;
     try {
       dispatch(addTypedCodes(text));
       changeText('');

@@ -15,7 +15,8 @@ import { moveEntry } from '../../../src/domain/elements/moveEntry';
 import { listEntries } from '../../../src/domain/program/entries';
 import type { Program } from '../../../src/domain/program/types';
 import { RefusalError } from '../../../src/domain/RefusalError';
-import { buildTypedProgram, createTestId, formatProgram } from '../../builders/elementBuilders';
+import { buildTypedProgram, formatProgram } from '../../builders/elementBuilders';
+import { createTestId } from '../../builders/notationBuilders';
 
 const PLACEMENT = {
   marker: { kind: 'free', point: { x: 0.2, y: 0.4 } },
