@@ -14,6 +14,7 @@ import { ReplayProvider } from '../components/timing/ReplayProvider';
 import { useTheme } from '../context/ThemeContext';
 import type { HelpTopic } from '../data/help/helpTopic';
 import { useWindowLayout } from '../hooks/common/useWindowLayout';
+import { useReplayPlayListener } from '../hooks/timing/useReplayPlayListener';
 import { useAppDispatch } from '../state/hooks';
 import { invalidatePrograms } from '../state/slices/revisionsSlice';
 
@@ -28,6 +29,11 @@ export function ProgramEditorScreen(): ReactElement {
   const [helpTopic, setHelpTopic] = useState<HelpTopic | null>(null);
   // The bottom inset continues the bar that the Pattern and Elements panes end with.
   const insetColor = activePane === 'Timing' && !hasThreePanes ? colors.background : colors.surface;
+
+  // A tablet that is turned upright during a replay keeps its controls and highlight in view.
+  useReplayPlayListener(() => {
+    if (hasThreePanes) setActivePane('Timing');
+  });
 
   // The list under this screen reads again once, on leaving, and not after every edit.
   useFocusEffect(useCallback(() => () => void dispatch(invalidatePrograms()), [dispatch]));

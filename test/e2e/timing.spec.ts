@@ -81,3 +81,30 @@ test.describe('with the sample short program', () => {
     await expect(page.getByRole('button', { name: 'Timing of 5, StSq3, not timed' })).toBeVisible();
   });
 });
+
+test.describe('with a long dance on a sideways tablet', () => {
+  const STEP_COUNT = 20;
+  test.use({ viewport: { width: 1180, height: 820 } });
+
+  test.beforeEach(async ({ page }) => {
+    await openPreview(page);
+    await createProgram(page, { name: 'Dance', discipline: 'UK solo dance', timingMode: 'Beat-based' });
+    await typeCodes(page, Array(STEP_COUNT).fill('LFO').join(', '));
+    for (let index = 0; index < STEP_COUNT; index += 1) await tap(page, '4 beats');
+    await tap(page, 'Play');
+  });
+
+  test('the count-in brings the first step into view', async ({ page }) => {
+    await holdAudioAt(page, 0.5);
+
+    await expect(page.getByRole('button', { name: /^Timing of 1,/ })).toBeInViewport();
+  });
+
+  test('both lists scroll to the current step', async ({ page }) => {
+    // Each step lasts one bar of 2 s, as does the count-in.
+    await holdAudioAt(page, 9);
+
+    await expect(page.getByRole('button', { name: /^Timing of 4,/ })).toBeInViewport({ ratio: 0.9 });
+    await expect(page.getByRole('button', { name: /^4\. LFO/ })).toBeInViewport({ ratio: 0.9 });
+  });
+});

@@ -236,6 +236,17 @@ describe('a replay', () => {
     expect(screen.getByRole('button', { name: 'Pause' })).toBeVisible();
   });
 
+  test('keeps its controls in view when a tablet is turned upright', async () => {
+    await renderTiming(program);
+    await press('Pattern', 'tab');
+    setWindowSize(LANDSCAPE_TABLET_WINDOW);
+    await press('Play');
+
+    setWindowSize({ width: 820, height: 1180 });
+
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeVisible();
+  });
+
   test('stops when the editor closes', async () => {
     const { services } = await renderTiming(program);
     await press('Play');

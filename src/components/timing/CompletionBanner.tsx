@@ -17,13 +17,14 @@ const COMPLETION_TITLES: Record<Partner, string> = {
 };
 
 /** Shows once every visible entry is timed. It offers to fit the bar count to the steps, so that the replay ends with them. */
-export function CompletionBanner(): ReactElement {
+export function CompletionBanner({ isCompact }: { isCompact: boolean }): ReactElement {
   const editProgram = useEditProgram();
   const runCommand = useReplayCommand();
   const program = useAppSelector(selectProgram);
   const partnerView = useAppSelector(selectPartnerView);
   const flagCount = useAppSelector(selectTimingFlags).size;
   const bars = program.timingMode === 'beat' ? countFilledBars(program) : program.bars;
+  const adjustmentHint = isCompact ? undefined : 'Tap a row to adjust it.';
 
   const action =
     bars === program.bars
@@ -38,9 +39,7 @@ export function CompletionBanner(): ReactElement {
       tone={flagCount > 0 ? 'warning' : 'success'}
       icon={flagCount > 0 ? 'warning' : 'checkmark-circle'}
       title={flagCount > 0 ? `${formatCount(flagCount, 'start')} to check` : COMPLETION_TITLES[partnerView]}
-      message={
-        bars === program.bars ? 'Tap a row to adjust it.' : `It takes ${formatCount(bars, 'bar')}, not ${program.bars}.`
-      }
+      message={bars === program.bars ? adjustmentHint : `It takes ${formatCount(bars, 'bar')}, not ${program.bars}.`}
       action={action}
     />
   );

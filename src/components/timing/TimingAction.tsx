@@ -74,6 +74,6 @@ export function TimingAction({ target, musicPicker, isCompact, onEndRequest }: T
     case 'length':
       return <LengthKeypad entry={target.entry} />;
     case 'none':
-      return timeline.cues.length === 0 ? null : <CompletionBanner />;
+      return timeline.cues.length === 0 ? null : <CompletionBanner isCompact={isCompact} />;
   }
 }

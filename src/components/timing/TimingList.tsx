@@ -30,7 +30,7 @@ interface TimingListProps {
 
 export function TimingList(props: TimingListProps): ReactElement {
   const { nextEntryId, header, isCompact, emptyState, onPressEntry } = props;
-  const { currentEntryIds } = useReplay();
+  const { currentEntryIds, isPlaying, timeline } = useReplay();
   const program = useAppSelector(selectProgram);
   const entries = useAppSelector(selectVisibleEntries);
   const flags = useAppSelector(selectTimingFlags);
@@ -49,9 +49,10 @@ export function TimingList(props: TimingListProps): ReactElement {
     if (index === 0) listRef.current?.scrollToOffset({ offset: 0, animated });
     else if (index > 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated });
   });
-  const [currentEntryId] = currentEntryIds;
+  // Before the first cue, as during a count-in, the list shows the entry that is about to start.
+  const replayEntryId = currentEntryIds[0] ?? (isPlaying ? timeline.cues.at(0)?.entryId : undefined);
   useEffect(() => scrollToEntry(nextEntryId), [nextEntryId, listHeight, headerHeight]);
-  useEffect(() => scrollToEntry(currentEntryId), [currentEntryId, listHeight, headerHeight]);
+  useEffect(() => scrollToEntry(replayEntryId), [replayEntryId, listHeight, headerHeight]);
 
   const firstRowOffset = isCompact ? headerHeight : 0;
   const measuredHeader = (
