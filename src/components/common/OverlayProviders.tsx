@@ -10,6 +10,8 @@ import { ModalHost } from './ModalPortal';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
+/** Keeps a toast off the header's buttons, since Undo is often the answer to it. */
+const HEADER_CLEARANCE = 56;
 
 function ToastMessage({ message, isError }: { message: ReactNode; isError: boolean }): ReactElement {
   const { colors, accentShadow } = useTheme();
@@ -29,7 +31,7 @@ export function OverlayProviders({ children }: { children: ReactNode }): ReactEl
   return (
     <ToastProvider
       placement="top"
-      offsetTop={top + spacing.sm}
+      offsetTop={top + HEADER_CLEARANCE}
       duration={TOAST_DURATION_MS}
       animationDuration={MOTION_DURATION_MS}
       renderToast={({ message, type }) => <ToastMessage message={message} isError={type === 'danger'} />}

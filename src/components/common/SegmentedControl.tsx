@@ -51,7 +51,8 @@ export function SegmentedControl<Value extends string>(props: OptionControlProps
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.input },
-  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  // Segments start from their labels' widths, so that a long label does not break on a narrow screen.
+  target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.input - 3 },
   label: { textAlign: 'center' },
 });

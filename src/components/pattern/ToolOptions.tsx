@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PARTNER_LABELS } from '../../domain/program/labels';
-import { PARTNERS } from '../../domain/program/types';
 import type { TrayGestures } from '../../hooks/pattern/useTrayDrag';
-import { selectPartnerView } from '../../state/editorSelectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import {
   selectIsBackgroundPanelOpen,
@@ -12,17 +9,15 @@ import {
   selectSelectedPlacedEntry,
   selectUnplacedEntries,
 } from '../../state/patternSelectors';
-import { setPartnerView } from '../../state/slices/editorSlice';
 import { setEraseMode } from '../../state/slices/patternToolsSlice';
 import { spacing } from '../../theme/tokens';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Text } from '../common/Text';
+import { PartnerViewControl } from '../editor/PartnerViewControl';
 import { BackgroundBar, type BackgroundControls } from './BackgroundBar';
 import { MarkerBar } from './MarkerBar';
 import { MarkerTray } from './MarkerTray';
 import { SwatchPicker } from './SwatchPicker';
-
-const PARTNER_OPTIONS = PARTNERS.map((value) => ({ value, label: PARTNER_LABELS[value] }));
 
 const ERASE_OPTIONS = [
   { value: 'whole', label: 'Whole line' },
@@ -36,7 +31,6 @@ export function ToolOptions({
 }: BackgroundControls & TrayGestures): ReactElement {
   const dispatch = useAppDispatch();
   const { tool, panel, eraseMode } = useAppSelector((state) => state.patternTools);
-  const partnerView = useAppSelector(selectPartnerView);
   const isBackgroundPanelOpen = useAppSelector(selectIsBackgroundPanelOpen);
   const unplacedEntries = useAppSelector(selectUnplacedEntries);
   const activeEntry = useAppSelector((state) => selectPlacingEntry(state) ?? selectSelectedPlacedEntry(state));
@@ -45,12 +39,7 @@ export function ToolOptions({
   if (panel === 'partner') {
     return (
       <View style={styles.inset}>
-        <SegmentedControl
-          label="Partner"
-          options={PARTNER_OPTIONS}
-          value={partnerView}
-          onChange={(partner) => dispatch(setPartnerView(partner))}
-        />
+        <PartnerViewControl label="Partner" />
       </View>
     );
   }
