@@ -75,6 +75,14 @@ describe('a time-based program', () => {
     expect(readStoredProgram().elements[0].startMs).toBeNull();
   });
 
+  test('a pause one frame after the start counts as the start', async () => {
+    const { services } = await renderTiming(buildJumps());
+
+    await playAndPauseAt(services, 17);
+
+    expect(screen.getByRole('button', { name: 'Play to mark 2A' })).toBeVisible();
+  });
+
   test('Mark stamps the position of a pause', async () => {
     const { services, readStoredProgram } = await renderTiming(buildJumps());
     await playAndPauseAt(services, 9000);

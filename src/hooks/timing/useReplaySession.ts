@@ -12,7 +12,9 @@ import { useAudioStatus } from '../audio/useAudioStatus';
 import { usePlaybackPosition } from '../audio/usePlaybackPosition';
 import { useSharedValueState } from './useSharedValueState';
 
-/** The sentinel count of started cues while the replay is paused at position 0. */
+/** The interpolated position can advance by a frame after a stop has returned the player to 0. */
+const START_TOLERANCE_MS = 100;
+/** The sentinel count of started cues while the replay is paused at its start. */
 const INACTIVE_CUE_COUNT = -1;
 
 /** Owns the open program's replay, which stops when the calling component unmounts. */
@@ -38,7 +40,9 @@ export function useReplaySession(): Replay {
 
   const startedCueCount = useSharedValueState(
     useDerivedValue(() =>
-      isPlaying || positionMs.get() > 0 ? countStartedCues(startTimesMs, positionMs.get()) : INACTIVE_CUE_COUNT,
+      isPlaying || positionMs.get() > START_TOLERANCE_MS
+        ? countStartedCues(startTimesMs, positionMs.get())
+        : INACTIVE_CUE_COUNT,
     ),
     INACTIVE_CUE_COUNT,
   );
