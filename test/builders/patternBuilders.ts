@@ -41,7 +41,7 @@ export function listStrokeEnds({ strokes }) {
   return strokes.map(({ points }) => [roundToMeters(points[0])[0], roundToMeters(points.at(-1))[0]]);
 }
 
-export function createScene({ strokes, elements }, partnerView = 'both') {
+function createScene({ strokes, elements }, partnerView = 'both') {
   return {
     strokes: listVisibleStrokes(strokes, partnerView),
     placedEntries: listPlacedEntries(strokes, listEntries(elements, partnerView), partnerView),

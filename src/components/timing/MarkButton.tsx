@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useReplay } from '../../context/ReplayContext';
 import { useServices } from '../../context/ServicesContext';
 import { useReplayCommand } from '../../hooks/timing/useReplayCommand';
-import { useTouchDownHandlers } from '../../hooks/tools/useTouchDownHandlers';
+import { useTouchDownHandlers } from '../../hooks/common/useTouchDownHandlers';
 import { layoutStyles } from '../common/layoutStyles';
 import { HeroButton } from './HeroButton';
 

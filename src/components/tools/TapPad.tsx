@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 
 import { useTheme } from '../../context/ThemeContext';
-import { useTouchDownHandlers } from '../../hooks/tools/useTouchDownHandlers';
+import { useTouchDownHandlers } from '../../hooks/common/useTouchDownHandlers';
 import { MOTION_DURATION_MS, radii, spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
