@@ -23,7 +23,7 @@ interface EntryRowsProps {
   isHighlighted: boolean;
   isDragged: boolean;
   onDragStart(): void;
-  onDragCancel(): void;
+  onDragCancel(entryId: string): void;
   onMove(entryId: string, targetIndex: number): void;
   onOpenElement(elementId: string): void;
 }
@@ -63,7 +63,7 @@ export const EntryRows = memo(function EntryRows(props: EntryRowsProps): ReactEl
       label={`Reorder element ${entry.number}`}
       isDragged={isDragged}
       onDragStart={onDragStart}
-      onDragCancel={onDragCancel}
+      onDragCancel={() => onDragCancel(entry.id)}
       onStep={(indexChange) => onMove(entry.id, index + indexChange)}
     />
   );

@@ -16,39 +16,46 @@ export interface DraggableEntry {
 
 interface EntryDrag {
   listProps: Omit<DraggableFlatListProps<DraggableEntry>, 'renderItem'>;
-  cancelDrag(): void;
+  cancelDrag(entryId: string): void;
 }
 
 /**
  * The drag state of the element list. `DraggableFlatList` resets a drag only when its keys change, so a drag that moves
- * nothing changes every key. The index in a key makes a dropped row mount in its new position without a flash.
+ * nothing changes its row's key. The index in a key makes a dropped row mount in its new position without a flash.
  */
 export function useEntryDrag(
   entries: EntryOutline[],
   onMove: (entryId: string, targetIndex: number) => void,
 ): EntryDrag {
-  const [cancelCount, setCancelCount] = useState(0);
+  const [cancelCounts, setCancelCounts] = useState<Partial<Record<string, number>>>({});
   const data = useMemo(
-    () => entries.map((entry, index) => ({ key: `${entry.id}:${index}:${cancelCount}`, entry, index })),
-    [entries, cancelCount],
+    () => entries.map((entry, index) => ({ key: `${entry.id}:${index}:${cancelCounts[entry.id] ?? 0}`, entry, index })),
+    [entries, cancelCounts],
   );
   // A change of `data` ends a drag without a call of `onDragEnd`.
-  const [dataAtDragStart, setDataAtDragStart] = useState<DraggableEntry[] | null>(null);
-  const isDragging = dataAtDragStart === data;
-  const cancelDrag = useCallback(() => setCancelCount((count) => count + 1), []);
+  const [dragStart, setDragStart] = useState<{ data: DraggableEntry[]; entryId: string } | null>(null);
+  const draggedEntryId = dragStart?.data === data ? dragStart.entryId : null;
+  const cancelDrag = useCallback(
+    (entryId: string) => setCancelCounts((counts) => ({ ...counts, [entryId]: (counts[entryId] ?? 0) + 1 })),
+    [],
+  );
 
   return {
     cancelDrag,
     listProps: {
       data,
       keyExtractor: ({ key }) => key,
-      activationDistance: isDragging ? DRAGGING_ACTIVATION_DISTANCE : IDLE_ACTIVATION_DISTANCE,
-      onDragBegin: () => setDataAtDragStart(data),
-      onDragEnd: ({ from, to }) => (from === to ? cancelDrag() : onMove(entries[from].id, to)),
+      activationDistance: draggedEntryId === null ? IDLE_ACTIVATION_DISTANCE : DRAGGING_ACTIVATION_DISTANCE,
+      onDragBegin: (index) => setDragStart({ data, entryId: entries[index].id }),
+      onDragEnd({ from, to }) {
+        if (draggedEntryId === null) return;
+        if (from === to) cancelDrag(draggedEntryId);
+        else onMove(draggedEntryId, to);
+      },
       // A swipe that starts on a handle can begin to scroll before the list has disabled scrolling.
       onScrollBeginDrag() {
         Keyboard.dismiss();
-        if (isDragging) cancelDrag();
+        if (draggedEntryId !== null) cancelDrag(draggedEntryId);
       },
     },
   };
