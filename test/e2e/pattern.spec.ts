@@ -1,3 +1,4 @@
+import { typeCodes } from '../browser/elements';
 import { createProgram, expect, openPane, openPreview, reloadPreview, tap, test } from '../browser/preview';
 import { createRinkLocator, dragAndRest, getCenter, getStrokes, pinch } from '../browser/rink';
 import { createTouchscreen, interpolateLine } from '../browser/touch';
@@ -76,8 +77,7 @@ test('a pinch zooms up to six times without drawing, and the button refits', asy
 test('a marker snaps to the line when dragged from the tray and along the rink', async ({ page }) => {
   const { touchscreen, locate } = await openProgramWithLine(page);
   await openPane(page, 'Elements');
-  await page.getByLabel('Type codes').fill('2A');
-  await page.getByLabel('Type codes').press('Enter');
+  await typeCodes(page, '2A');
   await openPane(page, 'Pattern');
   const marker = page.getByRole('button', { name: 'Marker 1, 2A' });
   const getDistanceFrom = async (position) => {

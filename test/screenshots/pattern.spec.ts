@@ -1,3 +1,4 @@
+import { typeCodes } from '../browser/elements';
 import { captureScreen, createProgram, openPane, openPreview, tap, test } from '../browser/preview';
 import { createRinkLocator, getCenter, holdDrag, pinch } from '../browser/rink';
 import { createTouchscreen, interpolateLine } from '../browser/touch';
@@ -34,8 +35,7 @@ test('a new pattern', async ({ page }) => {
   await touchscreen.release();
 
   await openPane(page, 'Elements');
-  await page.getByLabel('Type codes').fill('3Lz+3T, 2A, FCSp4, StSq3, 3F+2A+SEQ, CCoSp4');
-  await page.getByLabel('Type codes').press('Enter');
+  await typeCodes(page, '3Lz+3T, 2A, FCSp4, StSq3, 3F+2A+SEQ, CCoSp4');
   await openPane(page, 'Pattern');
   await captureScreen(page, 'pattern-tray');
   await tap(page, 'Place 1, 3Lz+3T');
