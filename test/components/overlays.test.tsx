@@ -8,6 +8,7 @@ import { ConfirmDialog } from '../../src/components/common/ConfirmDialog';
 import { OverlayProviders } from '../../src/components/common/OverlayProviders';
 import { Sheet } from '../../src/components/common/Sheet';
 import { Text } from '../../src/components/common/Text';
+import { useMessages } from '../../src/hooks/common/useMessages';
 import { useScrollToFocusedInput } from '../../src/hooks/common/useScrollToFocusedInput';
 import { fontAssets } from '../../src/theme/fontAssets';
 import { lightColors } from '../../src/theme/tokens';
@@ -117,4 +118,14 @@ test('the focused field scrolls into view when iOS shrinks the viewport before t
   act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
 
   expect(scrollToOffset).toHaveBeenLastCalledWith(290);
+});
+
+test('a tap dismisses a toast', async () => {
+  const { result } = renderHook(useMessages, { wrapper: OverlayProviders });
+  act(() => result.current.showMessage('Session saved'));
+
+  fireEvent.press(await screen.findByRole('alert'));
+  act(() => jest.advanceTimersByTime(1000));
+
+  expect(screen.queryByText('Session saved')).toBeNull();
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider } from 'react-native-toast-notifications';
 
@@ -8,20 +8,31 @@ import { MOTION_DURATION_MS, radii, spacing } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { ModalHost } from './ModalPortal';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 4000;
-/** Keeps a toast off the header's buttons, since Undo is often the answer to it. */
-const HEADER_CLEARANCE = 56;
+/** Keeps a toast off the header's buttons and sub-tabs, which the user often needs next. */
+const HEADER_CLEARANCE = 106;
 
-function ToastMessage({ message, isError }: { message: ReactNode; isError: boolean }): ReactElement {
+interface ToastMessageProps {
+  message: ReactNode;
+  isError: boolean;
+  onDismiss(): void;
+}
+
+function ToastMessage({ message, isError, onDismiss }: ToastMessageProps): ReactElement {
   const { colors, accentShadow } = useTheme();
   return (
-    <View role="alert" style={[styles.toast, accentShadow, { backgroundColor: isError ? colors.error : colors.text }]}>
+    <Touchable
+      role="alert"
+      onPress={onDismiss}
+      style={[styles.toast, accentShadow, { backgroundColor: isError ? colors.error : colors.text }]}
+    >
       <Icon name={isError ? 'alert-circle' : 'information-circle'} size={20} color="surface" />
       <Text variant="control" color="surface" style={styles.message}>
         {message}
       </Text>
-    </View>
+    </Touchable>
   );
 }
 
@@ -34,7 +45,9 @@ export function OverlayProviders({ children }: { children: ReactNode }): ReactEl
       offsetTop={top + HEADER_CLEARANCE}
       duration={TOAST_DURATION_MS}
       animationDuration={MOTION_DURATION_MS}
-      renderToast={({ message, type }) => <ToastMessage message={message} isError={type === 'danger'} />}
+      renderToast={({ message, type, onHide }) => (
+        <ToastMessage onDismiss={onHide} message={message} isError={type === 'danger'} />
+      )}
     >
       <ModalHost>{children}</ModalHost>
     </ToastProvider>
