@@ -13,10 +13,10 @@ const MIN_PIECE_EXTENT = 12;
 
 export type EraseMode = 'whole' | 'part';
 
-/** Returns a function that gives what the eraser sweeps between its previous sample and `point`. */
-function createEraserSweep({ strokes, scale }: ToolScene): (point: Point) => Map<Stroke, Interval[]> {
+/** Returns a function that gives what the eraser sweeps of `strokes` between its previous sample and `point`. */
+function createEraserSweep(scale: number): (strokes: Stroke[], point: Point) => Map<Stroke, Interval[]> {
   let previousPoint: Point | null = null;
-  return (point) => {
+  return (strokes, point) => {
     const eraserSegment = { start: previousPoint ?? point, end: point };
     previousPoint = point;
     return findErasedIntervals(strokes, eraserSegment, ERASER_RADIUS / scale);
@@ -24,16 +24,16 @@ function createEraserSweep({ strokes, scale }: ToolScene): (point: Point) => Map
 }
 
 function startWholeErase(scene: ToolScene): ToolGesture {
-  const findSweptIntervals = createEraserSweep(scene);
+  const findSweptIntervals = createEraserSweep(scene.scale);
+  let remainingStrokes = scene.strokes;
   let preview = { fadedStrokeIds: new Set<string>(), cursorRadius: ERASER_RADIUS };
 
   return {
     addSample(point) {
-      const addedIds = [...findSweptIntervals(point).keys()]
-        .map(({ id }) => id)
-        .filter((id) => !preview.fadedStrokeIds.has(id));
+      const addedIds = [...findSweptIntervals(remainingStrokes, point).keys()].map(({ id }) => id);
       if (addedIds.length > 0) {
         preview = { ...preview, fadedStrokeIds: new Set([...preview.fadedStrokeIds, ...addedIds]) };
+        remainingStrokes = remainingStrokes.filter(({ id }) => !addedIds.includes(id));
       }
       return { cursorPoint: point };
     },
@@ -54,13 +54,15 @@ function listRemainingPieces({ stroke, intervals }: StrokeParts, scale: number, 
 }
 
 function startPartErase(scene: ToolScene): ToolGesture {
-  const findSweptIntervals = createEraserSweep(scene);
+  const findSweptIntervals = createEraserSweep(scene.scale);
   const selection: StrokeSelection = new Map();
   const preview: ToolPreview = { lines: [{ colour: null, isDashed: false }], cursorRadius: ERASER_RADIUS };
 
   return {
     addSample(point) {
-      findSweptIntervals(point).forEach((intervals, stroke) => addToSelection(selection, stroke, intervals));
+      findSweptIntervals(scene.strokes, point).forEach((intervals, stroke) =>
+        addToSelection(selection, stroke, intervals),
+      );
       return { linePaths: [getSelectionPathData(selection)], cursorPoint: point };
     },
     getPreview: () => preview,

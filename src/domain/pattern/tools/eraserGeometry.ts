@@ -52,9 +52,15 @@ export function createEraserClip(
     };
   }
 
+  const isInEndCircle = ({ x, y }: Vector): boolean =>
+    (x - length) * (x - length) + y * y < radiusMeters * radiusMeters;
+
   return (startPoint, endPoint) => {
     const origin = convertToEraserAxes(startPoint);
     const target = convertToEraserAxes(endPoint);
+    // Most nearby segments are short and lie wholly under the finger, which needs no clipping.
+    if (isInEndCircle(origin) && isInEndCircle(target)) return { start: 0, end: 1 };
+
     const direction = { x: target.x - origin.x, y: target.y - origin.y };
     const along = clipToRange(origin.x, direction.x, 0, length);
     const across = clipToRange(origin.y, direction.y, -radiusMeters, radiusMeters);
@@ -82,7 +88,9 @@ export function findErasedIntervals(
     const fractions = clipSegment(stroke.points[index], stroke.points[index + 1]);
     if (fractions === null) return;
     const intervals = intervalsByStroke.get(stroke) ?? [];
-    intervals.push({ start: index + fractions.start, end: index + fractions.end });
+    const lastInterval = intervals.at(-1);
+    if (lastInterval?.end === index + fractions.start) lastInterval.end = index + fractions.end;
+    else intervals.push({ start: index + fractions.start, end: index + fractions.end });
     intervalsByStroke.set(stroke, intervals);
   });
   return intervalsByStroke;
