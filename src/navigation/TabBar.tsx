@@ -62,6 +62,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                   weight={isSelected ? 'semibold' : 'medium'}
                   color={color}
                   maxFontSizeMultiplier={1.1}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
                   style={styles.label}
                 >
                   {name}
