@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 
 import { useTheme } from '../../context/ThemeContext';
+import { DottedTracing } from './DottedTracing';
 import { Icon, type IconName } from './Icon';
 
 const WIDTH = 200;
@@ -15,15 +16,10 @@ export function Illustration({ icon }: { icon: IconName }): ReactElement {
     <View style={styles.frame}>
       <View style={StyleSheet.absoluteFill}>
         <Svg width={WIDTH} height={HEIGHT}>
-          <Path
-            d="M6 84C26 100 52 92 46 72C41 56 18 62 26 80C38 106 120 118 152 84C168 66 170 40 190 30"
-            fill="none"
-            stroke={colors.primary}
-            strokeWidth={2.5}
-            strokeLinecap="round"
-            strokeDasharray="0.5 7"
+          <DottedTracing
+            pathData="M6 84C26 100 52 92 46 72C41 56 18 62 26 80C38 106 120 118 152 84C168 66 170 40 190 30"
+            endPosition={{ x: 190, y: 30 }}
           />
-          <Circle cx={190} cy={30} r={5} fill={colors.primary} />
           <Circle cx={WIDTH / 2} cy={50} r={42} fill={colors.primaryContainer} />
         </Svg>
       </View>

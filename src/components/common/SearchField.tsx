@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ClearButton } from './ClearButton';
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
 const MAX_QUERY_LENGTH = 200;
@@ -27,14 +27,7 @@ export function SearchField({ trailing, ...textFieldProps }: SearchFieldProps): 
       trailing={
         <>
           {value !== '' && (
-            <IconButton
-              icon="close-circle"
-              iconSize={18}
-              color="secondaryText"
-              label="Clear search"
-              onPress={() => onChangeText('')}
-              style={styles.clearButton}
-            />
+            <ClearButton label="Clear search" onPress={() => onChangeText('')} style={styles.clearButton} />
           )}
           {trailing}
         </>

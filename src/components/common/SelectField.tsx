@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
-import { radii, spacing } from '../../theme/tokens';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { layoutStyles } from './layoutStyles';
@@ -24,7 +22,7 @@ export function SelectField({ value, icon = 'chevron-down', onPress, ...framePro
       <Touchable
         aria-label={`${frameProps.label}, ${value}`}
         onPress={onPress}
-        style={[styles.box, { backgroundColor: colors.surface, borderColor }]}
+        style={[layoutStyles.fieldBox, { backgroundColor: colors.surface, borderColor }]}
       >
         <Text variant="row" weight="regular" numberOfLines={1} style={layoutStyles.fill}>
           {value}
@@ -34,15 +32,3 @@ export function SelectField({ value, icon = 'chevron-down', onPress, ...framePro
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: 48,
-    paddingHorizontal: 14,
-    borderRadius: radii.input,
-    borderWidth: 1,
-  },
-});

@@ -2,8 +2,9 @@ import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { type StyleProp, StyleSheet, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
-import { fonts, radii, spacing } from '../../theme/tokens';
+import { fonts, spacing } from '../../theme/tokens';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { layoutStyles } from './layoutStyles';
 import { MAX_FONT_SCALE } from './Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'>, Omit<FieldFrameProps, 'children'> {
@@ -24,7 +25,7 @@ export function TextField(props: TextFieldProps): ReactElement {
     <FieldFrame label={label} isLabelHidden={isLabelHidden} error={error} hint={hint} style={style}>
       <View
         style={[
-          styles.box,
+          layoutStyles.fieldBox,
           { backgroundColor: colors.surface, borderColor: error ? colors.error : restingBorderColor },
           boxStyle,
         ]}
@@ -54,14 +55,6 @@ export function TextField(props: TextFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: 14,
-    borderRadius: radii.input,
-    borderWidth: 1,
-  },
   // The box's border shows focus, so the input draws no outline of its own.
   input: {
     flex: 1,

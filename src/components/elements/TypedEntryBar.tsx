@@ -10,6 +10,7 @@ import { useTypedCodes } from '../../hooks/elements/useTypedCodes';
 import { selectPartnerView, selectProgram } from '../../state/editorSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { radii, spacing } from '../../theme/tokens';
+import { ClearButton } from '../common/ClearButton';
 import { IconButton } from '../common/IconButton';
 import { layoutStyles } from '../common/layoutStyles';
 import { TextField } from '../common/TextField';
@@ -51,14 +52,7 @@ export function TypedEntryBar({ onOpenPicker }: { onOpenPicker(): void }): React
   }
 
   const clearButton = (
-    <IconButton
-      icon="close-circle"
-      iconSize={18}
-      color="secondaryText"
-      label="Clear typed codes"
-      onPress={() => changeText('')}
-      style={styles.clearButton}
-    />
+    <ClearButton label="Clear typed codes" onPress={() => changeText('')} style={styles.clearButton} />
   );
 
   return (
